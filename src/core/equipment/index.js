@@ -1,0 +1,2 @@
+export {getEquipment, isAmmoCompatible} from './catalog';
+export {createLabelKey, findEquipment, getTechnology} from './findEquipment';

@@ -1,0 +1,2 @@
+export {MtfParseError} from './MtfParseError';
+export {parseMtf} from './parseMtf';
