@@ -1,0 +1,46 @@
+/** A zip archive as a searchable list of unit files. */
+import {normalizeSearchText} from 'core/search';
+import {ImportError} from './ImportError';
+import {isUnitFileName, MAX_UNIT_FILE_BYTES} from './importFiles';
+import {MEGABYTE} from './readFile';
+import {readZipDirectory} from './zipDirectory';
+import {readZipEntry} from './zipEntry';
+
+export const MAX_ARCHIVE_BYTES = 64 * MEGABYTE;
+
+const MACOS_METADATA_PATTERN = /(^|[/\\])(__MACOSX[/\\]|\._)/;
+
+function createUnitEntry(zipEntry, id) {
+    const segments = zipEntry.path.split(/[/\\]/);
+    const fileName = segments.pop();
+    const title = fileName.slice(0, fileName.toLowerCase().lastIndexOf('.mtf'));
+    return {id, fileName, title, directory: segments.join('/'), searchText: normalizeSearchText(title), zipEntry};
+}
+
+function compareEntries(first, second) {
+    return first.searchText < second.searchText ? -1 : Number(first.searchText > second.searchText);
+}
+
+/** Returns `{bytes, entries}` with the archive's unit files in alphabetical order. Nothing is inflated. */
+export function openArchive(bytes) {
+    const zipEntries = readZipDirectory(bytes).filter(({path}) => isUnitFileName(path) && !MACOS_METADATA_PATTERN.test(path));
+    if (zipEntries.length === 0) {
+        throw new ImportError('NO_UNIT_FILES');
+    }
+    if (zipEntries.every((zipEntry) => zipEntry.isEncrypted)) {
+        throw new ImportError('ENCRYPTED_ARCHIVE');
+    }
+    return {bytes, entries: zipEntries.map(createUnitEntry).sort(compareEntries)};
+}
+
+/** Returns a PickedFile for each copy in `copyCounts`, an object of counts by entry id. An entry is inflated when it is read. */
+export function getChosenFiles({bytes, entries}, copyCounts) {
+    return entries.flatMap(({id, fileName, zipEntry}) =>
+        Array.from({length: copyCounts[id] ?? 0}, () => ({
+            name: fileName,
+            getSize: async () => zipEntry.size,
+            readBytes: async () => readZipEntry(bytes, zipEntry, MAX_UNIT_FILE_BYTES),
+            release: async () => {},
+        })),
+    );
+}
