@@ -1,4 +1,4 @@
-import {chooseEntry} from './chooseEntry';
+import {chooseEntry} from './resolveVersions';
 import {EMPTY_LABEL} from './slotLabel';
 
 function createComponent(id, locationCode, {entry, kind, name, isRearMounted, size}) {
@@ -44,7 +44,7 @@ export function createListedComponents(listedItems, slottedComponents, missingBl
 
     const ambiguousLabels = [];
     const components = slotlessWeapons.map(({label, locationCode, isRearMounted}, index) => {
-        const {entry, isAmbiguous} = label.candidates.length > 1 ? chooseEntry(label.candidates, techBase, 0) : {entry: label.candidates[0]};
+        const {entry, isAmbiguous} = label.candidates.length > 1 ? chooseEntry(label.candidates, techBase) : {entry: label.candidates[0]};
         if (isAmbiguous) {
             ambiguousLabels.push(entry.name);
         }

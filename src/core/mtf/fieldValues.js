@@ -2,11 +2,11 @@ import {MtfParseError} from './MtfParseError';
 
 export const MAX_TEXT_LENGTH = 200;
 
-const CONTROL_CHARACTERS = /\p{Cc}/gu;
+const CONTROL_CHARACTER = /\p{Cc}/u;
 
 /** Removes control characters. SQLite ends a string at the first NUL. */
 export function cleanText(text) {
-    return text.replaceAll('\t', ' ').replace(CONTROL_CHARACTERS, '').trim();
+    return (CONTROL_CHARACTER.test(text) ? text.replaceAll('\t', ' ').split(CONTROL_CHARACTER).join('') : text).trim();
 }
 
 export function assertTextLength(text, key, lineNumber) {

@@ -37,20 +37,25 @@ function addSlot(item, slot) {
     item.isRearMounted ||= slot.label.isRearMounted;
 }
 
-/** Nothing in a file marks where an item ends, so each slot joins the first incomplete item that can reach it. */
-function groupKnownSlots(slots) {
-    const openItems = [];
-    slots.forEach((slot) => {
-        let item = openItems.find((openItem) => openItem.entry === slot.entry && canContinue(openItem, slot));
-        if (item === undefined) {
-            item = createItem(slot, slot.entry.kind, getCapacity(slot));
-            openItems.push(item);
-        }
-        addSlot(item, slot);
-        if (item.slotCount === item.capacity) {
-            openItems.splice(openItems.indexOf(item), 1);
-        }
-    });
+/** Nothing in a file marks where an item ends, so a slot joins the first incomplete item that can reach it. */
+function findOpenItem(items, slot) {
+    return items.find((item) => item.slotCount < item.capacity && canContinue(item, slot));
+}
+
+function groupKnownSlot(slot, itemsByEntry) {
+    const capacity = getCapacity(slot);
+    if (capacity === 1) {
+        addSlot(createItem(slot, slot.entry.kind, capacity), slot);
+        return;
+    }
+    const items = itemsByEntry.get(slot.entry) ?? [];
+    let item = findOpenItem(items, slot);
+    if (item === undefined) {
+        item = createItem(slot, slot.entry.kind, capacity);
+        items.push(item);
+        itemsByEntry.set(slot.entry, items);
+    }
+    addSlot(item, slot);
 }
 
 /** A location's slots with one unknown label are one item, or as many weapons as the weapons list names there. Ammunition is one bin a slot. */
@@ -71,17 +76,18 @@ function groupUnknownSlots(slots, listedItems) {
     }
 }
 
-/** Sets `item` on every slot that can be hit. The slots of one piece of equipment share one item. */
-export function groupSlots(slots, listedItems) {
-    const knownSlotsByCode = new Map(GROUPING_ORDER.map((code) => [code, []]));
+/** Sets `item` on every slot that can be hit. The slots of one piece of equipment share one item. `slotsByCode` holds each location's slots. */
+export function groupSlots(slotsByCode, listedItems) {
+    const itemsByEntry = new Map();
     const unknownSlots = [];
-    slots.forEach((slot) => {
-        if (slot.entry === null && !slot.label.isEmpty) {
-            unknownSlots.push(slot);
-        } else if (slot.entry !== null && !slot.entry.isRollAgain) {
-            knownSlotsByCode.get(slot.locationCode).push(slot);
-        }
+    GROUPING_ORDER.forEach((code) => {
+        slotsByCode.get(code)?.forEach((slot) => {
+            if (slot.entry === null && !slot.label.isEmpty) {
+                unknownSlots.push(slot);
+            } else if (slot.entry !== null && !slot.entry.isRollAgain) {
+                groupKnownSlot(slot, itemsByEntry);
+            }
+        });
     });
-    groupKnownSlots([...knownSlotsByCode.values()].flat());
     groupUnknownSlots(unknownSlots, listedItems);
 }

@@ -31,9 +31,12 @@ export const ABBREVIATIONS_BY_CODE = {
     RTR: ['rtr'],
 };
 
+const IRREGULAR_SPACE = /[\t\u00a0]| {2}/;
+
 /** Lower-cases a key or a location name and collapses its white space. */
 export function normalizeKey(text) {
-    return text.trim().toLowerCase().replace(/\s+/g, ' ');
+    const key = text.trim().toLowerCase();
+    return IRREGULAR_SPACE.test(key) ? key.replace(/\s+/g, ' ') : key;
 }
 
 /** Returns the code for a location's name or abbreviation, or null. */

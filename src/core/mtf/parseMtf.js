@@ -9,13 +9,14 @@ import {readLocations} from './readLocations';
 import {readSections} from './readSections';
 import {readSlots} from './readSlots';
 import {readWeaponList} from './readWeaponList';
+import {resolveVersions} from './resolveVersions';
 
 const MECH_KEYS = ['chassis', 'mass', 'walk mp', 'config', 'heat sinks'];
 const BLK_UNIT_TYPE = /<UnitType>\s*([\w ]{0,40})/i;
 
 const JUMP_BOOSTER_ID = 'mechanical-jump-boosters';
 // Older files add the movement of this equipment to `jump mp`.
-const JUMP_EQUIPMENT_IDS = ['partial-wing', JUMP_BOOSTER_ID, 'umu'];
+const JUMP_EQUIPMENT_IDS = new Set(['partial-wing', JUMP_BOOSTER_ID, 'umu']);
 
 function assertMechFile(text, fields) {
     if (fields.has('mass') && fields.has('walk mp')) {
@@ -31,14 +32,15 @@ function assertMechFile(text, fields) {
     }
 }
 
-function getJumpBase(components, printedJump) {
-    const hasJumpEquipment = components.some(({catalogId}) => JUMP_EQUIPMENT_IDS.includes(catalogId));
-    return hasJumpEquipment ? components.filter(({kind}) => kind === 'jumpjet').length : printedJump;
-}
-
-/** Older files give a jump booster no size: its distance is their `jump mp`. */
-function addBoosterSize(component, printedJump) {
-    return component.catalogId === JUMP_BOOSTER_ID && component.size === null ? {...component, size: printedJump} : component;
+/** Returns `jumpBase` and `components`, with the jump distance of jets and of boosters kept apart. */
+function separateJumpMovement(components, printedJump) {
+    if (!components.some(({catalogId}) => JUMP_EQUIPMENT_IDS.has(catalogId))) {
+        return {jumpBase: printedJump, components};
+    }
+    return {
+        jumpBase: components.filter(({kind}) => kind === 'jumpjet').length,
+        components: components.map((component) => (component.catalogId === JUMP_BOOSTER_ID ? {...component, size: component.size ?? printedJump} : component)),
+    };
 }
 
 function createWarning(code, valueName, items) {
@@ -47,30 +49,31 @@ function createWarning(code, valueName, items) {
 
 /** Returns the unit definition that `text` describes, or throws an `MtfParseError`. docs/equipment.md describes both. */
 export function parseMtf(text) {
-    const sections = readSections(text);
-    const {fields, blocks} = sections;
+    const file = readSections(text);
+    const {fields, sections} = file;
     assertMechFile(text, fields);
 
-    const header = readHeader(fields, blocks);
+    const header = readHeader(fields, sections);
     const techBase = readTechBase(fields);
     const frontCodes = LOCATION_CODES.filter((code) => code !== 'CL' || header.configuration === 'tripod');
-    const missingBlockCodes = frontCodes.filter((code) => !blocks.get(code)?.labels.length);
 
-    const {slots, ambiguousLabels} = readSlots(blocks, frontCodes, header.configuration, techBase);
-    const listedItems = readWeaponList(sections.weaponLines, frontCodes);
-    groupSlots(slots, listedItems);
+    const {slotsByCode, missingBlockCodes} = readSlots(file, frontCodes, header.configuration);
+    const slots = [].concat(...slotsByCode.values());
+    const listedItems = readWeaponList(sections.get('weapons')?.lines ?? [], frontCodes);
+    const ambiguousLabels = resolveVersions(slots, listedItems, techBase);
+    groupSlots(slotsByCode, listedItems);
     const slotted = createSlottedComponents(slots);
     const listed = createListedComponents(listedItems, slotted.components, missingBlockCodes, techBase);
-    const components = slotted.components.concat(listed.components).map((component) => addBoosterSize(component, header.jumpBase));
+    const {jumpBase, components} = separateJumpMovement(slotted.components.concat(listed.components), header.jumpBase);
     const unknownLabels = components.filter(({catalogId}) => catalogId === null).map(({name}) => name);
 
-    const {locations, missingArmorCodes} = readLocations(fields, header, frontCodes, readCaseTypes(sections, slots, techBase));
+    const {locations, missingArmorCodes} = readLocations(fields, header, frontCodes, readCaseTypes(file, slots, techBase));
 
     return {
         ...header,
         techBase: techBase.name,
         myomerType: slots.find(({entry}) => entry?.myomerType)?.entry.myomerType ?? header.myomerType,
-        jumpBase: getJumpBase(components, header.jumpBase),
+        jumpBase,
         locations,
         slots: slotted.slots,
         components,

@@ -69,15 +69,15 @@ function readRequiredType(field, text, typePatterns) {
     return type;
 }
 
-function readConfiguration(fields, blocks) {
+function readConfiguration(fields, sections) {
     const field = fields.get('config');
     if (field !== undefined) {
         return readRequiredType(field, readText(field), CONFIGURATIONS);
     }
-    if (blocks.has('CL') || fields.has('cl armor')) {
+    if (sections.has('CL') || fields.has('cl armor')) {
         return 'tripod';
     }
-    return blocks.get('LA')?.key === 'front left leg' || fields.has('fll armor') ? 'quad' : 'biped';
+    return sections.get('LA')?.header.key === 'front left leg' || fields.has('fll armor') ? 'quad' : 'biped';
 }
 
 function readHeatSinks(field) {
@@ -99,7 +99,7 @@ export function readTechBase(fields) {
 }
 
 /** Reads the fields that describe the whole unit. */
-export function readHeader(fields, blocks) {
+export function readHeader(fields, sections) {
     const chassisField = getRequiredField(fields, 'chassis');
     const massField = getRequiredField(fields, 'mass');
     const walkField = getRequiredField(fields, 'walk mp');
@@ -114,7 +114,7 @@ export function readHeader(fields, blocks) {
         gyroType: matchType(readText(fields.get('gyro')), GYRO_TYPES, 'standard'),
         cockpitType: matchType(readText(fields.get('cockpit')), COCKPIT_TYPES, 'standard'),
         myomerType: matchType(readText(fields.get('myomer')), MYOMER_TYPES, 'standard'),
-        configuration: readConfiguration(fields, blocks),
+        configuration: readConfiguration(fields, sections),
         walkBase: readInteger(walkField, MOVEMENT_RANGE),
         jumpBase: fields.has('jump mp') ? readInteger(fields.get('jump mp'), MOVEMENT_RANGE) : 0,
         heatSinkCount,

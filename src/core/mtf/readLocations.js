@@ -25,8 +25,8 @@ const STRUCTURE_TYPES = [
 ];
 
 function findLocationField(fields, code, layer) {
-    const [abbreviation, quadAbbreviation] = ABBREVIATIONS_BY_CODE[code];
-    return fields.get(`${abbreviation} ${layer}`) ?? (quadAbbreviation && fields.get(`${quadAbbreviation} ${layer}`));
+    const abbreviations = ABBREVIATIONS_BY_CODE[code];
+    return fields.get(`${abbreviations[0]} ${layer}`) ?? (abbreviations[1] && fields.get(`${abbreviations[1]} ${layer}`));
 }
 
 /** Reads a number that can follow a type, as in the patchwork value `IS Reactive(Inner Sphere):26`. */

@@ -1,42 +1,36 @@
-import {assertTextLength, MAX_TEXT_LENGTH} from './fieldValues';
 import {CODES_BY_LOCATION_NAME, normalizeKey} from './locationNames';
-import {parseSlotLabel} from './slotLabel';
 
-const MAX_BLOCK_LENGTH = 12;
+// `Cargo:SIZE:1.0` is an equipment label, not a field.
 const SIZE_VALUE = /^size\s*:/i;
 
 // The keys that can follow a positional header. Another line with a colon, directly below `Version:` or the chassis, is a name.
 const HEADER_KEYS = new Set(['generator', 'chassis', 'model', 'clanname', 'mul id', 'config', 'techbase', 'era', 'source', 'rules level', 'role', 'mass']);
 
-/** Returns `{text, key, value, lineNumber}` for each line that is neither blank nor a comment. `key` is null without a colon. */
-function readLines(text) {
-    const lines = [];
-    const rawLines = text.replaceAll('\r\n', '\n').replaceAll('\r', '\n').split('\n');
-    rawLines.forEach((rawLine, index) => {
-        const line = rawLine.trim();
-        if (line === '' || line[0] === '#') {
-            return;
-        }
-        const colonIndex = line.indexOf(':');
-        if (colonIndex === -1) {
-            lines.push({text: line, key: null, value: line, lineNumber: index + 1});
-        } else {
-            lines.push({text: line, key: normalizeKey(line.slice(0, colonIndex)), value: line.slice(colonIndex + 1).trim(), lineNumber: index + 1});
-        }
-    });
-    return lines;
+function createKeyedLine(text, lineNumber) {
+    const colonIndex = text.indexOf(':');
+    return {text, key: normalizeKey(text.slice(0, colonIndex)), value: text.slice(colonIndex + 1).trim(), lineNumber};
 }
 
-function isBlockHeader(line) {
-    return line.value === '' && CODES_BY_LOCATION_NAME.has(line.key);
+/** Returns whether `line` is a `key:value` field, as opposed to an equipment label or free text. */
+export function isField(line) {
+    return line.key !== null && !SIZE_VALUE.test(line.value);
 }
 
-function isSectionHeader(line) {
-    return line.key === 'version' || line.key === 'weapons' || isBlockHeader(line);
+/** Returns the name under which the section that `line` opens is stored, or undefined if it opens none. */
+function getSectionName({key, value}) {
+    if (value === '' && CODES_BY_LOCATION_NAME.has(key)) {
+        return CODES_BY_LOCATION_NAME.get(key);
+    }
+    return key === 'version' || key === 'weapons' ? key : undefined;
 }
 
-/** Returns the chassis and model fields of a positional header. `lines` follow the line `header`. */
-function readPositionalNames(header, lines) {
+/** In a positional header, `#2` is a model, not a comment. */
+function isNumberedModel(text, section) {
+    return section.header?.key === 'version' && /^#\d/.test(text);
+}
+
+/** Returns the chassis and model fields of a positional header. */
+function readPositionalNames({header, lines}) {
     const nameFields = [];
     let previousLine = header;
     for (const line of lines) {
@@ -51,86 +45,52 @@ function readPositionalNames(header, lines) {
     return nameFields;
 }
 
-/** Returns the lines of a weapons list, which ends at the first field. Old lists end their lines with `, Ammo:24`. */
-function readWeaponLines(lines) {
-    const endIndex = lines.findIndex(({key, value}) => key !== null && !key.includes(',') && !SIZE_VALUE.test(value));
-    return lines.slice(0, endIndex === -1 ? lines.length : endIndex).map(({text, lineNumber}) => ({key: 'weapons', value: text, lineNumber}));
-}
-
-function isKnownLabel(text) {
-    if (text.length > MAX_TEXT_LENGTH) {
-        return false;
-    }
-    const label = parseSlotLabel(text);
-    return label.isEmpty || label.candidates.length > 0;
-}
-
-/** Returns the slot labels of a block. Below a field, only a known label continues the block: other text continues the field. */
-function readBlockLabels(header, lines) {
-    const labels = [];
-    let isBelowField = false;
-    for (let index = 0; index < lines.length && labels.length < MAX_BLOCK_LENGTH; index++) {
-        const {text, key, value, lineNumber} = lines[index];
-        if (key !== null && !SIZE_VALUE.test(value)) {
-            isBelowField = true;
-        } else if (!isBelowField || isKnownLabel(text)) {
-            assertTextLength(text, header.key, lineNumber);
-            labels.push(parseSlotLabel(text));
-            isBelowField = false;
-        }
-    }
-    return labels;
-}
-
 function addField(fields, field) {
     if (field.value !== '' && !fields.has(field.key)) {
         fields.set(field.key, field);
     }
 }
 
-/** Returns `{header, lines}` for each section. A section runs from its header line to the next header. */
-function splitSections(lines) {
-    const sections = [];
-    let section = {lines: []};
-    lines.forEach((line) => {
-        if (line.key !== null && isSectionHeader(line)) {
-            section = {header: line, lines: []};
-            sections.push(section);
-        } else {
-            section.lines.push(line);
-        }
-    });
-    return sections;
-}
-
 /**
- * Sorts the lines of a file into:
- * - `fields`: the first non-empty `{key, value, lineNumber}` of each key, positional names included;
- * - `slotlessFields`: every `nocrit` field;
- * - `weaponLines`: the lines of the first weapons list;
- * - `blocks`: `{key, labels, endsFile}` of each location's first slot block, by location code.
+ * Sorts the lines of a file, without blanks and comments. A line is `{text, key, value, lineNumber}`; `key` is null without a colon.
+ * - `fields`: the first line with a value for each key, positional names included.
+ * - `slotlessFields`: every `nocrit` line.
+ * - `sections`: the first `{header, lines}` for 'version', 'weapons' and each location code. A section runs to the next header.
+ * - `lastSection`: the section in which the file ends.
  */
 export function readSections(text) {
-    const lines = readLines(text);
-    const keyedLines = lines.filter((line) => line.key !== null);
     const fields = new Map();
-    keyedLines.forEach((line) => addField(fields, line));
+    const slotlessFields = [];
+    const sections = new Map();
+    let section = {header: null, lines: []};
 
-    const sections = splitSections(lines);
-    const blocks = new Map();
-    for (const {header, lines: sectionLines} of sections) {
-        const code = CODES_BY_LOCATION_NAME.get(header.key);
-        if (header.key === 'version') {
-            readPositionalNames(header, sectionLines).forEach((field) => addField(fields, field));
-        } else if (code !== undefined && !blocks.has(code)) {
-            const labels = readBlockLabels(header, sectionLines);
-            blocks.set(code, {key: header.key, labels, endsFile: header === sections.at(-1).header && labels.length === sectionLines.length});
+    const rawLines = text.replaceAll('\r\n', '\n').replaceAll('\r', '\n').split('\n');
+    for (let index = 0; index < rawLines.length; index++) {
+        const lineText = rawLines[index].trim();
+        if (lineText === '' || (lineText[0] === '#' && !isNumberedModel(lineText, section))) {
+            continue;
+        }
+        if (!lineText.includes(':')) {
+            section.lines.push({text: lineText, key: null, value: lineText, lineNumber: index + 1});
+            continue;
+        }
+        const line = createKeyedLine(lineText, index + 1);
+        const sectionName = getSectionName(line);
+        if (sectionName !== undefined) {
+            section = {header: line, lines: []};
+            sections.set(sectionName, sections.get(sectionName) ?? section);
+            continue;
+        }
+        section.lines.push(line);
+        if (line.key === 'nocrit') {
+            slotlessFields.push(line);
+        } else {
+            addField(fields, line);
         }
     }
-    return {
-        fields,
-        slotlessFields: keyedLines.filter((line) => line.key === 'nocrit'),
-        weaponLines: readWeaponLines(sections.find(({header}) => header.key === 'weapons')?.lines ?? []),
-        blocks,
-    };
+
+    if (sections.has('version')) {
+        readPositionalNames(sections.get('version')).forEach((field) => addField(fields, field));
+    }
+    return {fields, slotlessFields, sections, lastSection: section};
 }

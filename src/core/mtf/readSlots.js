@@ -1,47 +1,68 @@
 import {getSlotCount} from 'core/rules/locations';
-import {chooseEntry} from './chooseEntry';
+import {assertTextLength, MAX_TEXT_LENGTH} from './fieldValues';
 import {MtfParseError} from './MtfParseError';
+import {isField} from './readSections';
 import {EMPTY_LABEL, parseSlotLabel} from './slotLabel';
 
-/** A short block at the end of the file is a cut, unless the file also leaves out the empty slots of another block. */
-function assertNotTruncated(blocks, frontCodes, configuration) {
-    const shortCodes = frontCodes.filter((code) => blocks.get(code)?.labels.length < getSlotCount(code, configuration));
-    if (shortCodes.length === 1 && blocks.get(shortCodes[0]).endsFile) {
-        throw new MtfParseError('TRUNCATED_FILE', {locationCode: shortCodes[0]});
+function isKnownLabel(text) {
+    if (text.length > MAX_TEXT_LENGTH) {
+        return false;
     }
+    const label = parseSlotLabel(text);
+    return label.isEmpty || label.candidates.length > 0;
 }
 
-/** Sets `entry` on the slots whose label has two candidates, and returns the labels for which that was a guess. */
-function resolveVersions(slots, techBase) {
-    const unresolvedSlots = slots.filter((slot) => slot.label.candidates.length > 1);
-    const ambiguousLabels = new Set();
-    for (const slot of unresolvedSlots) {
-        const {candidates} = slot.label;
-        const slotCount = unresolvedSlots.filter(({label}) => label.candidates[0] === candidates[0]).length;
-        const {entry, isAmbiguous} = chooseEntry(candidates, techBase, slotCount);
-        slot.entry = entry;
-        if (isAmbiguous) {
-            ambiguousLabels.add(entry.name);
+/** Returns up to `slotCount` labels of a slot block. Below a field, only a known label continues the block: other text continues the field. */
+function readLabels({header, lines}, slotCount) {
+    const labels = [];
+    let isBelowField = false;
+    for (let index = 0; index < lines.length && labels.length < slotCount; index++) {
+        const line = lines[index];
+        if (isField(line)) {
+            isBelowField = true;
+        } else if (!isBelowField || isKnownLabel(line.text)) {
+            assertTextLength(line.text, header.key, line.lineNumber);
+            labels.push(parseSlotLabel(line.text));
+            isBelowField = false;
         }
     }
-    return [...ambiguousLabels];
+    return labels;
+}
+
+/** A short block at the end of the file is a cut, unless it has lines and the file also leaves out the empty slots of another block. */
+function assertNotTruncated(shortCodes, {sections, lastSection}) {
+    const locationCode = shortCodes.find((code) => sections.get(code) === lastSection);
+    if (locationCode && !lastSection.lines.some(isField) && (shortCodes.length === 1 || lastSection.lines.length === 0)) {
+        throw new MtfParseError('TRUNCATED_FILE', {locationCode});
+    }
 }
 
 /**
- * Returns every real slot of `frontCodes`, in that order, as `{locationCode, index, label, entry, item}`, and the `ambiguousLabels`.
- * `entry` is null for an empty slot and for unknown equipment. `item` is null until `groupSlots` sets it.
+ * Returns `slotsByCode`, with every real slot of `frontCodes` in that order, and the `missingBlockCodes` of the locations without a block.
+ * A slot is `{locationCode, index, label, entry, item}`. `entry` is null for an empty slot and for unknown equipment.
+ * `resolveVersions` corrects `entry` afterwards, and `groupSlots` sets `item`.
  */
-export function readSlots(blocks, frontCodes, configuration, techBase) {
-    assertNotTruncated(blocks, frontCodes, configuration);
+export function readSlots(file, frontCodes, configuration) {
     const emptyLabel = parseSlotLabel(EMPTY_LABEL);
-    const slots = [];
+    const slotsByCode = new Map();
+    const shortCodes = [];
+    const missingBlockCodes = [];
     frontCodes.forEach((locationCode) => {
-        const labels = blocks.get(locationCode)?.labels ?? [];
         const slotCount = getSlotCount(locationCode, configuration);
+        const block = file.sections.get(locationCode);
+        const labels = block ? readLabels(block, slotCount) : [];
+        if (!block) {
+            missingBlockCodes.push(locationCode);
+        } else if (labels.length < slotCount) {
+            shortCodes.push(locationCode);
+        }
+        const slots = [];
         for (let index = 0; index < slotCount; index++) {
             const label = labels[index] ?? emptyLabel;
             slots.push({locationCode, index, label, entry: label.candidates[0] ?? null, item: null});
         }
+        slotsByCode.set(locationCode, slots);
     });
-    return {slots, ambiguousLabels: resolveVersions(slots, techBase)};
+    assertNotTruncated(shortCodes, file);
+    return {slotsByCode, missingBlockCodes};
 }

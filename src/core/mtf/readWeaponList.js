@@ -1,5 +1,6 @@
 import {createInvalidValueError, readText} from './fieldValues';
 import {findLocationCode} from './locationNames';
+import {isField} from './readSections';
 import {parseSlotLabel} from './slotLabel';
 
 const LISTED_ITEM_RANGE = {minimum: 0, maximum: 100};
@@ -8,20 +9,32 @@ const LISTED_ITEM_RANGE = {minimum: 0, maximum: 100};
 const LIST_LINE = /^(?:(\d+)\s+)?(.+),([^,(]+)(\(\s*r\s*\))?$/i;
 const AMMO_SUFFIX = /,\s*ammo\s*:.*/i;
 
-/** Returns `{label, locationCode, isRearMounted}` for each listed item, repeated by its count. Lines that name no location are ignored. */
-export function readWeaponList(weaponLines, frontCodes) {
+/** Returns `{count, item}`, or null when `field` names no equipment in one of `frontCodes`. */
+function parseListLine(field, frontCodes) {
+    const match = LIST_LINE.exec(readText(field).replace(AMMO_SUFFIX, ''));
+    if (match === null) {
+        return null;
+    }
+    const label = parseSlotLabel(match[2]);
+    const item = {label, locationCode: findLocationCode(match[3]), isRearMounted: label.isRearMounted || match[4] !== undefined};
+    return frontCodes.includes(item.locationCode) && !label.isEmpty ? {count: Number(match[1] ?? 1), item} : null;
+}
+
+/** Returns `{label, locationCode, isRearMounted}` for each listed item, repeated by its count. The list ends at the first field. */
+export function readWeaponList(lines, frontCodes) {
     const listedItems = [];
-    for (const line of weaponLines) {
-        const [, digits = '1', name, locationName = '', rearMarker] = LIST_LINE.exec(readText(line).replace(AMMO_SUFFIX, '')) ?? [];
-        const locationCode = findLocationCode(locationName);
-        if (frontCodes.includes(locationCode)) {
-            const count = Number(digits);
-            if (listedItems.length + count > LISTED_ITEM_RANGE.maximum) {
-                throw createInvalidValueError(line, LISTED_ITEM_RANGE);
-            }
-            const label = parseSlotLabel(name);
-            listedItems.push(...Array(count).fill({label, locationCode, isRearMounted: label.isRearMounted || rearMarker !== undefined}));
+    for (const line of lines) {
+        if (isField(line) && !line.key.includes(',')) {
+            break;
+        }
+        const field = {key: 'weapons', value: line.text, lineNumber: line.lineNumber};
+        const {count, item} = parseListLine(field, frontCodes) ?? {count: 0};
+        if (listedItems.length + count > LISTED_ITEM_RANGE.maximum) {
+            throw createInvalidValueError(field, LISTED_ITEM_RANGE);
+        }
+        for (let index = 0; index < count; index++) {
+            listedItems.push(item);
         }
     }
-    return listedItems.filter(({label}) => !label.isEmpty);
+    return listedItems;
 }

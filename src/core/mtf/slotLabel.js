@@ -10,7 +10,7 @@ const REAR_MARKER = /\(\s*r\s*\)/i;
 const MOUNT_MARKERS = /\(\s*(?:r|t|omnipod|armored|split|fl|fr|rl|rr)\s*\)/gi;
 const SIZE_MARKER = /:\s*size\s*:\s*(\d{1,3}(?:\.\d+)?)(?!\d)|\((\d{1,3}(?:\.\d+)?) tons?\)/i;
 const TAG_MARKER = /#(\d+)$/;
-const EMPTY_PATTERN = /^-*\s*(?:empty)?\s*-*$/i;
+const EMPTY_PATTERN = /^[\s-]*(?:empty[\s-]*)?$/i;
 
 // Unit files draw on the same few hundred labels, so an import of many files parses each label once.
 const labelsByText = new Map();

@@ -54,6 +54,7 @@ const ROTARY_AUTOCANNONS = defineWeapons(
 
 const HYPER_VELOCITY_AUTOCANNONS = defineWeapons({isTargetingComputerAided: true, isExplosive: true, note: 'Explodes only while it has ammo.'}, [
     {id: 'is-hvac-2', name: 'HVAC/2', slotCount: 2, heat: 1, damage: 2, minRange: 3, ranges: [10, 20, 35], explosionDamage: 2},
+    {id: 'is-hvac-5', name: 'HVAC/5', slotCount: 4, heat: 3, damage: 5, ranges: [8, 16, 28], explosionDamage: 5, aliases: ['Hyper Velocity Auto Cannon/5']},
     {
         id: 'is-hvac-10',
         name: 'HVAC/10',
@@ -71,8 +72,10 @@ const AUTOCANNONS = defineWeapons({isTargetingComputerAided: true}, [
     {id: 'ac-5', name: 'AC/5', slotCount: 4, heat: 1, damage: 5, minRange: 3, ranges: [6, 12, 18], aliases: ['Autocannon/5']},
     {id: 'ac-10', name: 'AC/10', slotCount: 7, heat: 3, damage: 10, ranges: [5, 10, 15], aliases: ['Autocannon/10']},
     {id: 'ac-20', name: 'AC/20', slotCount: 10, heat: 7, damage: 20, ranges: [3, 6, 9], aliases: ['Autocannon/20']},
+    {id: 'clan-improved-autocannon-2', name: 'Improved Autocannon/2', slotCount: 1, heat: 1, damage: 2, minRange: 4, ranges: [8, 16, 24], aliases: ['IMPAC2']},
     {id: 'clan-improved-autocannon-5', name: 'Improved Autocannon/5', slotCount: 2, heat: 1, damage: 5, minRange: 3, ranges: [6, 12, 18]},
     {id: 'clan-improved-autocannon-10', name: 'Improved Autocannon/10', slotCount: 6, heat: 3, damage: 10, ranges: [5, 10, 15]},
+    {id: 'clan-improved-autocannon-20', name: 'Improved Autocannon/20', slotCount: 9, heat: 7, damage: 20, ranges: [3, 6, 9], aliases: ['IMPAC20']},
     {id: 'is-light-ac-2', name: 'Light AC/2', slotCount: 1, heat: 1, damage: 2, ranges: [6, 12, 18], aliases: ['Light Auto Cannon/2', 'LAC2']},
     {id: 'is-light-ac-5', name: 'Light AC/5', slotCount: 2, heat: 1, damage: 5, ranges: [5, 10, 15], aliases: ['Light Auto Cannon/5', 'LAC5']},
     {
@@ -90,6 +93,17 @@ const AUTOCANNONS = defineWeapons({isTargetingComputerAided: true}, [
     {id: 'clan-protomech-ac-4', name: 'ProtoMech AC/4', slotCount: 3, heat: 1, damage: 4, ranges: [5, 10, 15]},
     {id: 'clan-protomech-ac-8', name: 'ProtoMech AC/8', slotCount: 4, heat: 2, damage: 8, ranges: [3, 7, 10], aliases: ['ProtoAC8']},
     {id: 'is-rifle-cannon-heavy', name: 'Rifle (Cannon, Heavy)', slotCount: 3, heat: 4, damage: 9, minRange: 2, ranges: [6, 12, 18], aliases: ['HeavyRifle']},
+    {id: 'is-rifle-cannon-light', name: 'Rifle (Cannon, Light)', slotCount: 1, heat: 1, damage: 3, ranges: [4, 8, 12], aliases: ['Light Rifle']},
+    {
+        id: 'is-rifle-cannon-medium',
+        name: 'Rifle (Cannon, Medium)',
+        slotCount: 2,
+        heat: 2,
+        damage: 6,
+        minRange: 1,
+        ranges: [5, 10, 15],
+        aliases: ['Medium Rifle'],
+    },
 ]);
 
 const CLUSTER_GAUSS_RIFLES = defineWeapons({damagePerMissile: 1, minRange: 2, isExplosive: true}, [

@@ -91,8 +91,9 @@ const LASERS = defineWeapons({isTargetingComputerAided: true}, [
     {id: 'is-er-medium-laser', name: 'ER Medium Laser', slotCount: 1, heat: 5, damage: 5, ranges: [4, 8, 12]},
     {id: 'clan-er-micro-laser', name: 'ER Micro Laser', slotCount: 1, heat: 1, damage: 2, ranges: [1, 2, 4]},
     {id: 'clan-er-small-laser', name: 'ER Small Laser', slotCount: 1, heat: 2, damage: 5, ranges: [2, 4, 6]},
-    {id: 'is-er-small-laser', name: 'ER Small Laser', slotCount: 1, heat: 2, damage: 3, ranges: [2, 4, 5], ownsBareName: true},
+    {id: 'is-er-small-laser', name: 'ER Small Laser', slotCount: 1, heat: 2, damage: 3, ranges: [2, 4, 5]},
     {id: 'clan-improved-large-laser', name: 'Improved Large Laser', slotCount: 1, heat: 8, damage: 8, ranges: [5, 10, 15]},
+    {id: 'clan-large-chemical-laser', name: 'Large Chemical Laser', slotCount: 2, heat: 6, damage: 8, ranges: [5, 10, 15], aliases: ['LargeChemLaser']},
     {id: 'is-large-laser', name: 'Large Laser', slotCount: 2, heat: 8, damage: 8, ranges: [5, 10, 15]},
     {
         id: 'is-large-re-engineered-laser',
@@ -154,7 +155,7 @@ const LASERS = defineWeapons({isTargetingComputerAided: true}, [
         heat: 5,
         damage: 5,
         ranges: [4, 8, 12],
-        aliases: ['ERMediumLaserPrototype'],
+        aliases: ['ERMediumLaserPrototype', 'Prototype ER Medium Laser'],
     },
     {
         id: 'clan-prototype-er-small-laser-cp',
@@ -163,9 +164,10 @@ const LASERS = defineWeapons({isTargetingComputerAided: true}, [
         heat: 2,
         damage: 3,
         ranges: [2, 4, 5],
-        aliases: ['ERSmallLaserPrototype'],
+        aliases: ['ERSmallLaserPrototype', 'Prototype ER Small Laser'],
     },
     {id: 'is-risc-hyper-laser', name: 'RISC Hyper Laser', slotCount: 6, heat: 24, damage: 20, ranges: [8, 15, 25], isExplosive: true, explosionDamage: 10},
+    {id: 'clan-small-chemical-laser', name: 'Small Chemical Laser', slotCount: 1, heat: 1, damage: 3, ranges: [1, 2, 3], aliases: ['SmallChemLaser']},
     {id: 'is-small-laser', name: 'Small Laser', slotCount: 1, heat: 1, damage: 3, ranges: [1, 2, 3]},
     {
         id: 'is-small-re-engineered-laser',
@@ -190,7 +192,7 @@ const LASERS = defineWeapons({isTargetingComputerAided: true}, [
 ]);
 
 const PPCS = defineWeapons({isTargetingComputerAided: true}, [
-    {id: 'clan-enhanced-ppc', name: 'Enhanced PPC', slotCount: 3, heat: 15, damage: 12, ranges: [7, 14, 23], aliases: ['WERPPC', 'EHERPPC']},
+    {id: 'enhanced-ppc', name: 'Enhanced PPC', slotCount: 3, heat: 15, damage: 12, ranges: [7, 14, 23], aliases: ['WERPPC', 'EHERPPC']},
     {id: 'clan-er-ppc', name: 'ER PPC', slotCount: 2, heat: 15, damage: 15, ranges: [7, 14, 23]},
     {id: 'is-er-ppc', name: 'ER PPC', slotCount: 3, heat: 15, damage: 10, ranges: [7, 14, 23]},
     {id: 'is-heavy-ppc', name: 'Heavy PPC', slotCount: 4, heat: 15, damage: 15, minRange: 3, ranges: [6, 12, 18], aliases: ['HPPC']},

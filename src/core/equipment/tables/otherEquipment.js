@@ -112,7 +112,7 @@ const MISCELLANEOUS_ITEMS = defineEquipment({}, [
         name: 'Fluid Suction System (Light - Mech)',
         aliases: ['Light Fluid Suction System (Mech)', 'LightFluidSuctionSystem'],
     },
-    {id: 'fuel-tank', name: 'Fuel Tank', isExplosive: true, explosionDamage: 20, aliases: ['LAM Fuel Tank']},
+    {id: 'fuel-tank', name: 'Fuel Tank', isExplosive: true, aliases: ['LAM Fuel Tank']},
     {id: 'harjel', name: 'HarJel', aliases: ['BattleMech/Vehicle HarJel System']},
     {id: 'harjel-ii', name: 'HarJel II', aliases: ['HarJel Repair Systems (HarJel II)', 'HarJel II Self-Repair System']},
     {id: 'harjel-iii', name: 'HarJel III', slotCount: 2, aliases: ['HarJel Repair Systems (HarJel III)', 'HarJel III Self-Repair System']},
@@ -145,6 +145,8 @@ const MISCELLANEOUS_ITEMS = defineEquipment({}, [
     {id: 'supercharger', name: 'Supercharger', role: 'supercharger'},
     {id: 'turret', name: 'Turret', grouping: 'location'},
     {id: 'umu', name: 'UMU'},
+    // Some exporters write these placeholders for an item that they have no label for.
+    {id: 'unidentified-equipment', name: 'Unidentified Equipment', aliases: ['IS', 'CL', 'UnknownWeaponType(0x1f)']},
     {id: 'vehicular-mine-dispenser', name: 'Vehicular Mine Dispenser'},
 ]);
 

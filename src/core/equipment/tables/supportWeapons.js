@@ -58,7 +58,7 @@ const DESIGNATORS = defineWeapons({}, [
         heat: 0,
         damage: 0,
         ranges: [5, 9, 15],
-        aliases: ['C3MasterBoostedSystemUnit'],
+        aliases: ['C3MasterBoostedSystemUnit', 'C3 Master Boosted with TAG'],
     },
     {
         id: 'is-c3-computer-master',
