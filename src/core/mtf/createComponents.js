@@ -10,19 +10,18 @@ function createComponent(id, locationCode, {entry, kind, name, isRearMounted, si
  * A component takes its id and location from its first slot. Slots run from the head outward, so a split weapon gets its innermost location.
  */
 export function createSlottedComponents(groupedSlots) {
-    const componentsByItem = new Map();
+    const components = [];
     const slots = groupedSlots.map(({locationCode, index, entry, item}) => {
         if (item === null) {
             return {locationCode, index, label: entry?.name ?? EMPTY_LABEL, componentId: null};
         }
-        let component = componentsByItem.get(item);
-        if (component === undefined) {
-            component = createComponent(`${locationCode}-${index}`, locationCode, item);
-            componentsByItem.set(item, component);
+        if (item.componentId === null) {
+            item.componentId = `${locationCode}-${index}`;
+            components.push(createComponent(item.componentId, locationCode, item));
         }
-        return {locationCode, index, label: item.name, componentId: component.id};
+        return {locationCode, index, label: item.name, componentId: item.componentId};
     });
-    return {slots, components: Array.from(componentsByItem.values())};
+    return {slots, components};
 }
 
 /**

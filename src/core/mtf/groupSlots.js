@@ -27,7 +27,18 @@ function canContinue(item, slot) {
 }
 
 function createItem({entry, label}, kind, capacity) {
-    return {entry, kind, name: entry?.name ?? label.name, size: label.size, tag: label.tag, isRearMounted: false, capacity, slotCount: 0, lastCode: null};
+    return {
+        entry,
+        kind,
+        name: entry?.name ?? label.name,
+        size: label.size,
+        tag: label.tag,
+        isRearMounted: false,
+        capacity,
+        slotCount: 0,
+        lastCode: null,
+        componentId: null,
+    };
 }
 
 function addSlot(item, slot) {
@@ -80,14 +91,14 @@ function groupUnknownSlots(slots, listedItems) {
 export function groupSlots(slotsByCode, listedItems) {
     const itemsByEntry = new Map();
     const unknownSlots = [];
-    GROUPING_ORDER.forEach((code) => {
-        slotsByCode.get(code)?.forEach((slot) => {
+    for (const code of GROUPING_ORDER) {
+        for (const slot of slotsByCode.get(code) ?? []) {
             if (slot.entry === null && !slot.label.isEmpty) {
                 unknownSlots.push(slot);
             } else if (slot.entry !== null && !slot.entry.isRollAgain) {
                 groupKnownSlot(slot, itemsByEntry);
             }
-        });
-    });
+        }
+    }
     groupUnknownSlots(unknownSlots, listedItems);
 }

@@ -52,7 +52,7 @@ function addField(fields, field) {
 }
 
 /**
- * Sorts the lines of a file, without blanks and comments. A line is `{text, key, value, lineNumber}`; `key` is null without a colon.
+ * Sorts the lines of a file, without blanks and comments. A line is `{text, key, value, lineNumber}`; without a colon, `key` is null and there is no `value`.
  * - `fields`: the first line with a value for each key, positional names included.
  * - `slotlessFields`: every `nocrit` line.
  * - `sections`: the first `{header, lines}` for 'version', 'weapons' and each location code. A section runs to the next header.
@@ -71,7 +71,7 @@ export function readSections(text) {
             continue;
         }
         if (!lineText.includes(':')) {
-            section.lines.push({text: lineText, key: null, value: lineText, lineNumber: index + 1});
+            section.lines.push({text: lineText, key: null, lineNumber: index + 1});
             continue;
         }
         const line = createKeyedLine(lineText, index + 1);
