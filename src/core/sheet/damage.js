@@ -94,7 +94,7 @@ export function redirectHitToRear(sheet, {hitId, code, amount}, context) {
     return applyHit(revertedSheet, {code, amount, isFromRear: true}, context);
 }
 
-/** Takes back the share of the face `code` in its newest hit. `hasRemainder` is true when that hit also damaged other faces. */
+/** Takes back the share of the face `code` in its newest hit. */
 export function undoDamage(sheet, {code}, {rules}) {
     const allEvents = Object.values(sheet.damageEvents);
     const faceEvents = allEvents.filter((event) => event.locationId === code);
@@ -110,7 +110,6 @@ export function undoDamage(sheet, {code}, {rules}) {
     return {
         sheet: applyConsequences(sheet, revertEvents(sheet, events), rules),
         description: remainder > 0 ? `${description}; ${remainder} of that hit stays elsewhere` : description,
-        hasRemainder: remainder > 0,
     };
 }
 

@@ -1,0 +1,17 @@
+export {Arithmetic} from './Arithmetic';
+export {Badge} from './Badge';
+export {Button, IconButton} from './Button';
+export {Card, Divider, ListCard} from './Card';
+export {CheckboxRow, CheckMark, RadioRow} from './Checkbox';
+export {Icon} from './Icon';
+export {Message} from './Message';
+export {createNumberOptions, Option, Options} from './Options';
+export {Row} from './Row';
+export {Screen, ScrollContent} from './Screen';
+export {Section, SectionLabel} from './Section';
+export {Silhouette} from './Silhouette';
+export {Stepper} from './Stepper';
+export {Text} from './Text';
+export {SearchField, TextField} from './TextField';
+export {Toast} from './Toast';
+export {Touchable} from './Touchable';

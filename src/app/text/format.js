@@ -1,0 +1,8 @@
+export function formatSigned(value) {
+    return value < 0 ? `−${-value}` : `+${value}`;
+}
+
+/** Joins the parts that are present with a middle dot. */
+export function joinDetails(...parts) {
+    return parts.filter(Boolean).join(' · ');
+}
