@@ -5,7 +5,7 @@ module.exports = {
             'module-resolver',
             {
                 cwd: __dirname,
-                alias: {'^(core|infra|app)/(.+)': './src/\\1/\\2'},
+                alias: {'^(core|infra|app)/(.+)': './src/\\1/\\2', '^test/(.+)': './test/\\1'},
             },
         ],
     ],

@@ -4,19 +4,19 @@ const {setTimeout: waitForTimeout} = require('node:timers/promises');
 
 const PHONE_VIEWPORT = {width: 390, height: 844};
 const LONG_PRESS_MS = 700;
+const REACTION_MS = 300;
 const SWIPE_STEP_COUNT = 10;
 
 function getSamplePath(name) {
     return path.join(__dirname, 'samples', `sample-${name}.mtf`);
 }
 
-/** Opens `url` with empty storage. `pageErrors` collects uncaught errors, and `getGestureCount` counts taps, long presses and swipes. */
+/** Opens `url` with empty storage. `pageErrors` collects uncaught errors. */
 async function openPreviewPage(browser, url, {viewport = PHONE_VIEWPORT, ...contextOptions} = {}) {
     const context = await browser.newContext({viewport, hasTouch: true, isMobile: true, reducedMotion: 'reduce', ...contextOptions});
     const page = await context.newPage();
     const session = await context.newCDPSession(page);
     const pageErrors = [];
-    let gestureCount = 0;
     page.on('pageerror', (error) => pageErrors.push(error));
     page.setDefaultTimeout(15000);
     await page.goto(url);
@@ -34,13 +34,29 @@ async function openPreviewPage(browser, url, {viewport = PHONE_VIEWPORT, ...cont
     /** Each target is a test id or a locator. */
     async function tapAll(...targets) {
         for (const target of targets) {
-            gestureCount += 1;
             await toLocator(target).tap();
         }
     }
 
+    /** Like tapAll, but never scrolls: it throws when a target is off screen or covered. */
+    async function tapInPlace(...targets) {
+        for (const target of targets) {
+            await page.waitForTimeout(REACTION_MS);
+            const point = await getCenter(target);
+            if (!(await toLocator(target).evaluate((element, {x, y}) => element.contains(document.elementFromPoint(x, y)), point))) {
+                throw new Error(`target ${target} is not reachable at ${JSON.stringify(point)}`);
+            }
+            await page.touchscreen.tap(point.x, point.y);
+        }
+    }
+
+    /** The preview copies its database to IndexedDB just after a commit, so this waits a moment first. */
+    async function reloadPage() {
+        await page.waitForTimeout(REACTION_MS);
+        await page.reload();
+    }
+
     async function holdTouch(target) {
-        gestureCount += 1;
         await dispatchTouch('touchStart', await getCenter(target));
         await waitForTimeout(LONG_PRESS_MS);
         await dispatchTouch('touchEnd');
@@ -48,12 +64,13 @@ async function openPreviewPage(browser, url, {viewport = PHONE_VIEWPORT, ...cont
 
     /** `beforeRelease` runs while the finger is still down. */
     async function swipeLeft(target, distance, beforeRelease) {
-        gestureCount += 1;
         const {x, y} = await getCenter(target);
         await dispatchTouch('touchStart', {x, y});
         for (let step = 1; step <= SWIPE_STEP_COUNT; step++) {
             await dispatchTouch('touchMove', {x: x - (distance * step) / SWIPE_STEP_COUNT, y});
         }
+        // A finger that is still moving starts a fling, and Chromium spends the next tap on stopping it.
+        await waitForTimeout(REACTION_MS);
         await beforeRelease?.();
         await dispatchTouch('touchEnd');
     }
@@ -80,11 +97,12 @@ async function openPreviewPage(browser, url, {viewport = PHONE_VIEWPORT, ...cont
         getCenter,
         dispatchTouch,
         tapAll,
+        tapInPlace,
         holdTouch,
         swipeLeft,
         pickFiles,
         importFiles,
-        getGestureCount: () => gestureCount,
+        reloadPage,
         close: () => context.close(),
     };
 }

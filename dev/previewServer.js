@@ -22,7 +22,9 @@ async function startPreviewServer(port, {stdio = 'ignore'} = {}) {
     }
     const cliArguments = ['start', '--config', path.join(__dirname, 'metro.config.js'), '--host', HOST, '--port', String(port), '--no-interactive'];
     const cliPath = path.join(path.dirname(require.resolve('react-native/package.json')), 'cli.js');
-    const metro = spawn(process.execPath, [cliPath, ...cliArguments], {cwd: PROJECT_DIRECTORY, stdio});
+    // Under Jest, NODE_ENV is 'test', in which React Native's server refuses to start.
+    const env = {...process.env, NODE_ENV: 'development'};
+    const metro = spawn(process.execPath, [cliPath, ...cliArguments], {cwd: PROJECT_DIRECTORY, env, stdio});
     const exited = once(metro, 'exit');
     process.once('exit', () => metro.kill());
 

@@ -1,8 +1,7 @@
 // Renders assets/icon.svg into the app icons and launch logos of both native projects. Requires `chromium` on PATH.
-const {execFileSync} = require('node:child_process');
 const fs = require('node:fs');
 const path = require('node:path');
-const {chromium} = require('playwright-core');
+const {launchChromium} = require('./chromium');
 
 const ROOT_DIRECTORY = path.join(__dirname, '..');
 const ANDROID_RESOURCES = 'android/app/src/main/res';
@@ -61,7 +60,7 @@ async function renderImage(page, svg, {file, size, viewBox, styles}) {
 async function renderIcons() {
     const svg = fs.readFileSync(path.join(ROOT_DIRECTORY, 'assets/icon.svg'), 'utf8');
     const images = [...Object.entries(ANDROID_SCALES).flatMap(listAndroidImages), ...listIosImages(), PLAY_STORE_ICON];
-    const browser = await chromium.launch({executablePath: execFileSync('which', ['chromium'], {encoding: 'utf8'}).trim()});
+    const browser = await launchChromium();
 
     try {
         const page = await browser.newPage();

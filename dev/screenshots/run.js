@@ -1,6 +1,6 @@
 /** Writes build/screenshots/SIZE-SCHEME/STATE.png. Arguments narrow the run: `npm run screenshots -- 390x844-dark`. */
 const path = require('node:path');
-const {launchChromium} = require('../chromium');
+const {launchChromium} = require('../../scripts/chromium');
 const {openPreviewPage} = require('../previewPage');
 const {startPreviewServer} = require('../previewServer');
 const {SCENES} = require('./scenes');

@@ -1,18 +1,20 @@
 import {ScrollView, View} from 'react-native';
-import {createStyleHook, RADIUS} from 'app/theme';
+import {createStyleHook, RADIUS, useLayout} from 'app/theme';
 import {Icon} from './Icon';
 import {Text} from './Text';
 
 /** Fills the space of an empty list or a failure: a picture or an icon, what happened, and `children` for what to do next. */
 export function Message({picture, icon, iconColor = 'secondary', title, text, children}) {
     const styles = useStyles();
+    const {isShort} = useLayout();
+    const iconPicture = (
+        <View style={styles.iconCircle}>
+            <Icon name={icon} color={iconColor} size={36} />
+        </View>
+    );
     return (
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {picture ?? (
-                <View style={styles.iconCircle}>
-                    <Icon name={icon} color={iconColor} size={36} />
-                </View>
-            )}
+            {!isShort && (picture ?? iconPicture)}
             <View style={styles.block}>
                 <Text variant="title" align="center" role="heading">
                     {title}

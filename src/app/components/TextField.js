@@ -33,5 +33,5 @@ export function SearchField({label, ...props}) {
 
 const useStyles = createStyleHook(({colors}) => ({
     field: {flexDirection: 'row', alignItems: 'center', gap: 8, paddingLeft: 12, borderRadius: RADIUS.control, backgroundColor: colors.raised},
-    input: {flex: 1, minWidth: 0, minHeight: TOUCH_TARGET + 4, paddingVertical: 8, color: colors.text, outlineWidth: 0},
+    input: {flex: 1, minWidth: 0, minHeight: TOUCH_TARGET + 4, paddingVertical: 8, color: colors.text, outlineStyle: 'solid', outlineWidth: 0},
 }));

@@ -1,18 +1,24 @@
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {createStyleHook, RADIUS, TOUCH_TARGET} from 'app/theme';
+import {createStyleHook, RADIUS, TOUCH_TARGET, useLayout} from 'app/theme';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
+
+const BUTTONS_WIDTH = 2 * TOUCH_TARGET;
+const MAX_RIGHT_EDGE = 480;
 
 /** Lies over the title, the one part of a screen with no control and no value. Only its action takes taps. */
 export function Toast({toast}) {
     const styles = useStyles();
     const insets = useSafeAreaInsets();
+    const {isWide, width} = useLayout();
     if (toast === null) {
         return null;
     }
+    // A wide sheet has its numbers in the right half of the title row.
+    const rightMargin = isWide ? Math.max(0.45 * width + BUTTONS_WIDTH, width - MAX_RIGHT_EDGE) : BUTTONS_WIDTH;
     return (
-        <View style={[styles.anchor, {top: insets.top + 2, left: insets.left + TOUCH_TARGET, right: insets.right + 2 * TOUCH_TARGET + 4}]}>
+        <View style={[styles.anchor, {top: insets.top + 2, left: insets.left + TOUCH_TARGET, right: insets.right + rightMargin}]}>
             <View testID="toast" style={styles.toast}>
                 <View style={styles.message}>
                     <Text variant="label" color="onToast" isCompact numberOfLines={4} style={styles.messageText}>
@@ -34,7 +40,6 @@ export function Toast({toast}) {
 const useStyles = createStyleHook(({colors}) => ({
     anchor: {position: 'absolute', pointerEvents: 'box-none'},
     toast: {
-        maxWidth: 340,
         minHeight: TOUCH_TARGET,
         flexDirection: 'row',
         borderRadius: RADIUS.control,

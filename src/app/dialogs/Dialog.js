@@ -76,6 +76,6 @@ const useStyles = createStyleHook(({colors}) => ({
     titleRow: {flexDirection: 'row', alignItems: 'center', paddingLeft: 16, paddingRight: 4, paddingVertical: 8},
     titles: {flex: 1},
     header: {paddingHorizontal: 16, paddingBottom: 12},
-    content: {paddingHorizontal: 16, paddingBottom: 16, gap: 16},
-    footer: {flexDirection: 'row', gap: 8, paddingHorizontal: 16, paddingBottom: 16},
+    content: {paddingHorizontal: 16, paddingBottom: 12, gap: 16},
+    footer: {flexDirection: 'row', gap: 8, paddingHorizontal: 16, paddingTop: 6, paddingBottom: 16},
 }));

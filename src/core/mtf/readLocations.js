@@ -22,6 +22,7 @@ const STRUCTURE_TYPES = [
     {type: 'standard', pattern: /endo/i},
     {type: 'reinforced', pattern: /reinforced/i},
     {type: 'composite', pattern: /composite/i},
+    {type: 'industrial', pattern: /industrial/i},
 ];
 
 function findLocationField(fields, code, layer) {

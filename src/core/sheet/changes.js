@@ -24,7 +24,9 @@ function diffRows(table, id, previousRow, nextRow) {
 
 function diffTables(table, previousRows, nextRows) {
     const ids = previousRows === nextRows ? [] : Object.keys({...previousRows, ...nextRows});
-    return ids.filter((id) => previousRows[id] !== nextRows[id]).flatMap((id) => diffRows(table, id, previousRows[id], nextRows[id]));
+    // Sorted, so that the result does not depend on the order in which the rows were loaded.
+    const changedIds = ids.filter((id) => previousRows[id] !== nextRows[id]).sort();
+    return changedIds.flatMap((id) => diffRows(table, id, previousRows[id], nextRows[id]));
 }
 
 /** @returns {RowChange[]} */

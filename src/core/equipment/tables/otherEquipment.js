@@ -47,7 +47,7 @@ const SPANNING_SYSTEMS = defineEquipment({grouping: 'unit'}, [
     {id: 'partial-wing', name: 'Partial Wing', role: 'partialWing'},
     {id: 'quadvee-wheels', name: 'QuadVee Wheels', aliases: ['Wheels']},
     {id: 'ram-plate', name: 'Ram Plate'},
-    {id: 'risc-super-cooled-myomer', name: 'RISC Super-Cooled Myomer', aliases: ['SuperCooledMyomer']},
+    {id: 'risc-super-cooled-myomer', name: 'RISC Super-Cooled Myomer', aliases: ['SuperCooledMyomer'], role: 'superCooledMyomer'},
     {id: 'targeting-computer', name: 'Targeting Computer', role: 'targetingComputer'},
     {id: 'tracks', name: 'Tracks'},
     {id: 'void-signature-system', name: 'Void Signature System', aliases: ['Mek Void Signature System']},

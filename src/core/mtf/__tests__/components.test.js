@@ -1,5 +1,6 @@
 import {parseMtf} from 'core/mtf';
-import {getSlotGroups, getWarning, parseLines, readSample, repeatLabel} from './fixtures';
+import {readSample} from 'test/fixtures/samples';
+import {getSlotGroups, getWarning, parseLines, repeatLabel} from './fixtures';
 
 const getCatalogIds = ({components}) => components.map(({catalogId}) => catalogId);
 const getSlotCounts = (definition) => getSlotGroups(definition).map((group) => group.split(' ').length);

@@ -1,16 +1,4 @@
-import {readdirSync, readFileSync} from 'node:fs';
-import path from 'node:path';
 import {parseMtf} from 'core/mtf';
-
-const SAMPLE_DIRECTORY = path.join(__dirname, '../../../../dev/samples');
-
-export const SAMPLE_NAMES = readdirSync(SAMPLE_DIRECTORY)
-    .map((fileName) => /^sample-(\w+)\.mtf$/.exec(fileName)?.[1])
-    .filter(Boolean);
-
-export function readSample(name) {
-    return readFileSync(path.join(SAMPLE_DIRECTORY, `sample-${name}.mtf`), 'utf8');
-}
 
 /** Returns a 50-ton unit. `lines` come first, so their keys win. */
 export function createText(...lines) {

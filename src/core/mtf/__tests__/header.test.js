@@ -1,5 +1,6 @@
 import {parseMtf} from 'core/mtf';
-import {createText, getParseError, parseLines, readSample, repeatLabel} from './fixtures';
+import {readSample} from 'test/fixtures/samples';
+import {createText, getParseError, parseLines, repeatLabel} from './fixtures';
 
 const REQUIRED_LINES = 'Config:Biped\nMass:50\nWalk MP:5';
 

@@ -1,5 +1,6 @@
 import {parseMtf} from 'core/mtf';
-import {getLocation, getWarning, parseLines, readSample} from './fixtures';
+import {readSample} from 'test/fixtures/samples';
+import {getLocation, getWarning, parseLines} from './fixtures';
 
 describe('armor and structure', () => {
     it.each([

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import {getEquipment} from 'core/equipment';
 import {parseMtf} from 'core/mtf';
-import {getParseError, readSample, SAMPLE_NAMES} from './fixtures';
+import {readSample, SAMPLE_NAMES} from 'test/fixtures/samples';
+import {getParseError} from './fixtures';
 
 const SAMPLES = SAMPLE_NAMES.map(readSample);
 const PROPERTY_OPTIONS = {seed: 3025, numRuns: 500};

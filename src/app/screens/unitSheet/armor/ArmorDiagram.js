@@ -11,7 +11,7 @@ import {PointsBox} from './PointsBox';
 import {useFace} from './useFace';
 
 const MIN_VERTICAL_SCALE = 0.92;
-const MAX_STRETCH = 1.25;
+const MAX_STRETCH = 1.6;
 const STRUCTURE_HEIGHT = 38;
 const HEAD_STRUCTURE_HEIGHT = 22;
 const BOX_GAP = 2;

@@ -97,6 +97,6 @@ const styles = StyleSheet.create({
     row: {flexDirection: 'row', gap: KEY_GAP},
     key: {minWidth: TOUCH_TARGET},
     otherKey: {flexGrow: 2, flexBasis: KEY_GAP, minWidth: 2 * TOUCH_TARGET},
-    strip: {flexGrow: 0},
+    strip: {flexGrow: 0, flexShrink: 0},
     stripContent: {paddingHorizontal: 12, paddingVertical: 2},
 });

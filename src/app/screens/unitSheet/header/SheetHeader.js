@@ -46,12 +46,12 @@ function MenuButton({onShowHistory}) {
 export const SheetHeader = memo(function SheetHeader({onBack, onShowHistory, onShowCriticals}) {
     const styles = useStyles();
     const insets = useSafeAreaInsets();
-    const {isWide, width} = useLayout();
+    const {isWide, isShort, width} = useLayout();
     const innerWidth = width - insets.left - insets.right;
     const statusStrip = <StatusStrip onShowCriticals={onShowCriticals} />;
     return (
         <View style={[styles.header, {paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right}]}>
-            <View style={[styles.row, isWide && styles.wideTitleRow]}>
+            <View style={[styles.row, isWide && (isShort ? styles.shortTitleRow : styles.wideTitleRow)]}>
                 <IconButton testID="back-button" icon="back" label="Back" onPress={onBack} />
                 <Title />
                 {isWide && <HeaderStats style={styles.wideStats} />}
@@ -59,7 +59,7 @@ export const SheetHeader = memo(function SheetHeader({onBack, onShowHistory, onS
                 <MenuButton onShowHistory={onShowHistory} />
             </View>
             {isWide ? (
-                <View style={styles.row}>
+                <View style={[styles.row, !isShort && styles.wideSwitcherRow]}>
                     <UnitSwitcher width={innerWidth / 2} />
                     {statusStrip}
                 </View>
@@ -77,7 +77,9 @@ export const SheetHeader = memo(function SheetHeader({onBack, onShowHistory, onS
 const useStyles = createStyleHook(({colors}) => ({
     header: {backgroundColor: colors.surface, borderBottomWidth: 1, borderColor: colors.border},
     row: {flexDirection: 'row', alignItems: 'center', height: TOUCH_TARGET},
-    wideTitleRow: {height: TOUCH_TARGET + 6},
+    shortTitleRow: {height: 48},
+    wideTitleRow: {height: 60},
+    wideSwitcherRow: {marginBottom: 6},
     title: {flex: 1, marginLeft: 2},
     wideStats: {width: '45%', maxWidth: 480},
     stripRow: {height: TOUCH_TARGET + 1, borderTopWidth: 1, borderColor: colors.border},

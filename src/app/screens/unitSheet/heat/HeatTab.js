@@ -20,7 +20,7 @@ function HeatCard({heat}) {
     return (
         <Card accessible style={styles.card}>
             <SectionLabel isCompact>Heat</SectionLabel>
-            <Text variant={useLayout().isShort ? 'title' : 'hero'} color={state === 'intact' ? 'text' : state} scale={1}>
+            <Text variant="hero" color={state === 'intact' ? 'text' : state} scale={1}>
                 {heat}
             </Text>
             <Text variant="tag" color={state} align="center" isCompact>
@@ -53,6 +53,7 @@ export const HeatTab = memo(function HeatTab() {
     const {performAction} = useCommands();
     const heat = useSheetValue(({unit}) => unit.heat);
     const [size, onLayout] = useMeasuredSize('heat');
+    const {isShort} = useLayout();
     const scrollRef = useRef(null);
     const selectHeat = useCallback((value) => performAction(setHeat, {heat: value}), [performAction]);
     const stepHeat = (difference) => performAction(changeHeat, {difference});
@@ -74,7 +75,7 @@ export const HeatTab = memo(function HeatTab() {
             <View style={styles.controls}>
                 <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.cards}>
                     <HeatSinksCard />
-                    <HeatCard heat={heat} />
+                    {!isShort && <HeatCard heat={heat} />}
                 </ScrollView>
                 <View style={styles.steps}>
                     <Button
