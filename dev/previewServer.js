@@ -27,6 +27,8 @@ async function startPreviewServer(port, {stdio = 'ignore'} = {}) {
     const metro = spawn(process.execPath, [cliPath, ...cliArguments], {cwd: PROJECT_DIRECTORY, env, stdio});
     const exited = once(metro, 'exit');
     process.once('exit', () => metro.kill());
+    // A signal skips the `exit` event unless it is handled.
+    ['SIGINT', 'SIGTERM'].forEach((signal) => process.once(signal, () => process.exit(1)));
 
     while (!(await isServing(origin))) {
         if (metro.exitCode !== null) {

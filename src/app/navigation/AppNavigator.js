@@ -1,4 +1,4 @@
-import {DarkTheme, DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import {DarkTheme, DefaultTheme, NavigationContainer, useIsFocused} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useCallback, useMemo, useState} from 'react';
 import {useFilePicker, useImportCommands, useStore} from 'app/providers';
@@ -40,6 +40,7 @@ function useImportNavigation(navigation) {
 function UnitListRoute({navigation}) {
     const {pickAndImport} = useImportNavigation(navigation);
     const {openSavedArchive} = useImportCommands();
+    const isFocused = useIsFocused();
     const showSheet = useCallback(() => navigation.navigate('UnitSheet'), [navigation]);
 
     function showArchive() {
@@ -48,7 +49,13 @@ function UnitListRoute({navigation}) {
     }
 
     return (
-        <UnitListScreen onShowSheet={showSheet} onImport={pickAndImport} onShowArchive={showArchive} onShowSettings={() => navigation.navigate('Settings')} />
+        <UnitListScreen
+            isCovered={!isFocused}
+            onShowSheet={showSheet}
+            onImport={pickAndImport}
+            onShowArchive={showArchive}
+            onShowSettings={() => navigation.navigate('Settings')}
+        />
     );
 }
 

@@ -9,10 +9,15 @@ export function useStore() {
     return useContext(StoreProvider);
 }
 
-/** Returns `selectValue(state)`. The component renders again only when that value differs in content. */
-export function useStoreValue(selectValue) {
+const subscribeToNothing = () => () => {};
+
+/**
+ * Returns `selectValue(state)`. The component renders again only when that value differs by `isSameValue`, by default in content,
+ * and not at all while `isPaused`.
+ */
+export function useStoreValue(selectValue, {isSameValue = isEqual, isPaused = false} = {}) {
     const {subscribe, getState} = useStore();
-    return useSyncExternalStoreWithSelector(subscribe, getState, getState, selectValue, isEqual);
+    return useSyncExternalStoreWithSelector(isPaused ? subscribeToNothing : subscribe, getState, getState, selectValue, isSameValue);
 }
 
 /** Like useStoreValue, for `selectValue(sheet, rules)` of the open unit. */

@@ -8,6 +8,12 @@ import {summarizeSheet} from './summaries';
 
 const NO_OPEN_UNIT = {sheet: null, lastAction: null};
 
+function replaceItem(items, index, item) {
+    const nextItems = items.slice();
+    nextItems[index] = item;
+    return nextItems;
+}
+
 /**
  * Holds the committed state of the app: `{settings, rules, summaries, sheet, lastAction}`, where `sheet` is the open unit's or null.
  * Every command writes to `repository` first and publishes afterwards, so one that throws has changed nothing.
@@ -59,7 +65,7 @@ export function createStore({repository, createId, getTimestamp}) {
     function publishSheet(sheet, lastAction) {
         const summary = summarizeSheet(sheet, state.rules);
         const index = state.summaries.findIndex(({id}) => id === summary.id);
-        const summaries = isEqual(summary, state.summaries[index]) ? state.summaries : state.summaries.map((old) => (old.id === summary.id ? summary : old));
+        const summaries = isEqual(summary, state.summaries[index]) ? state.summaries : replaceItem(state.summaries, index, summary);
         publish(isOpen(summary.id) ? {summaries, sheet, lastAction} : {summaries});
     }
 

@@ -1,6 +1,9 @@
 /** Maps the rows of a sheet to SQL. Table and column names come from this module alone; every value is bound. */
 import {ROW_SCHEMAS} from 'core/sheet/schema';
 
+// Keeps a statement far below SQLite's limit of 32,766 parameters.
+const MAX_ROWS_PER_INSERT = 100;
+
 /** Parents come before the tables that refer to them. */
 const SQL_TABLE_NAMES = {
     unit: 'Unit',
@@ -25,7 +28,8 @@ function describeTable(table) {
         fields,
         unitColumn,
         booleanFields: fields.filter((field) => entries[field].type === 'boolean'),
-        insertSql: `INSERT INTO ${name} (${columns.map((column) => `"${column}"`).join(', ')}) VALUES (${columns.map(() => '?').join(', ')})`,
+        insertPrefix: `INSERT INTO ${name} (${columns.map((column) => `"${column}"`).join(', ')}) VALUES `,
+        rowPlaceholders: `(${columns.map(() => '?').join(', ')})`,
     };
 }
 
@@ -43,16 +47,25 @@ export function toSheetRow(table, sqlRow) {
     return row;
 }
 
-export function createInsertStatement(unitId, table, row) {
-    const {fields, insertSql} = SHEET_TABLES[table];
-    const values = fields.map((field) => toSqlValue(row[field]));
-    return {sql: insertSql, parameters: table === 'unit' ? values : [unitId, ...values]};
+function createInsertStatement(unitId, table, rows) {
+    const {fields, insertPrefix, rowPlaceholders} = SHEET_TABLES[table];
+    const keyValues = table === 'unit' ? [] : [unitId];
+    return {
+        sql: insertPrefix + rows.map(() => rowPlaceholders).join(', '),
+        parameters: rows.flatMap((row) => keyValues.concat(fields.map((field) => toSqlValue(row[field])))),
+    };
+}
+
+export function createInsertStatements(unitId, table, rows) {
+    return Array.from({length: Math.ceil(rows.length / MAX_ROWS_PER_INSERT)}, (_, index) =>
+        createInsertStatement(unitId, table, rows.slice(index * MAX_ROWS_PER_INSERT, (index + 1) * MAX_ROWS_PER_INSERT)),
+    );
 }
 
 /** Returns the statement that stores one RowChange. */
 export function createChangeStatement(unitId, {table, id, previous, next}) {
     if (previous === null) {
-        return createInsertStatement(unitId, table, next);
+        return createInsertStatement(unitId, table, [next]);
     }
     const {name, fields, unitColumn} = SHEET_TABLES[table];
     const [condition, keyValues] = id === null ? [`${unitColumn} = ?`, [unitId]] : ['unitId = ? AND id = ?', [unitId, id]];

@@ -1,6 +1,6 @@
 import {indexRows} from 'core/sheet/rows';
 import {ROW_TABLES, SINGLE_ROWS} from 'core/sheet/schema';
-import {createChangeStatement, createInsertStatement, SHEET_TABLES, toSheetRow} from './sheetTables';
+import {createChangeStatement, createInsertStatements, SHEET_TABLES, toSheetRow} from './sheetTables';
 
 // Status and movement depend on marked components, and on the engine and jump jets of a unit that has lost a location.
 const SUMMARY_COMPONENT_CONDITION = `Component.destroyed = 1
@@ -20,7 +20,7 @@ function createUnitStatements({sheet, sourceText}) {
     const unitId = sheet.unit.id;
     const getRows = (table) => (SINGLE_ROWS.includes(table) ? [sheet[table]] : Object.values(sheet[table]));
     return [
-        ...Object.keys(SHEET_TABLES).flatMap((table) => getRows(table).map((row) => createInsertStatement(unitId, table, row))),
+        ...Object.keys(SHEET_TABLES).flatMap((table) => createInsertStatements(unitId, table, getRows(table))),
         {sql: 'INSERT INTO UnitSource (unitId, sourceText) VALUES (?, ?)', parameters: [unitId, sourceText]},
     ];
 }

@@ -3,8 +3,9 @@ import {Button, IconButton, Message, Screen, Silhouette} from 'app/components';
 import {useStoreValue} from 'app/providers';
 import {UnitList} from './UnitList';
 
-export function UnitListScreen({onShowSheet, onImport, onShowArchive, onShowSettings}) {
-    const summaries = useStoreValue((state) => state.summaries);
+/** While `isCovered`, the list does not follow the store, so that a tap on a sheet renders nothing here. */
+export function UnitListScreen({isCovered, onShowSheet, onImport, onShowArchive, onShowSettings}) {
+    const summaries = useStoreValue((state) => state.summaries, {isPaused: isCovered});
     const hasArchive = useStoreValue(({settings}) => settings.archiveId !== '');
     const isEmpty = summaries.length === 0;
 

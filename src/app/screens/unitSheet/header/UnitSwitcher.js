@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import {memo, useCallback, useMemo, useState} from 'react';
 import {FlatList, View} from 'react-native';
 import {Icon, Silhouette, Text, Touchable} from 'app/components';
@@ -73,11 +74,18 @@ const UnitChip = memo(function UnitChip({summary, width, isSelected, hasEndedTur
     );
 });
 
+/** Heat and movement change often, and no chip shows them. */
+function hasSameChips(first, second) {
+    const getChipFields = ({heat, movement, ...fields}) => fields;
+    const isSameChip = (summary, index) => summary === second[index] || isEqual(getChipFields(summary), getChipFields(second[index]));
+    return first === second || (first.length === second.length && first.every(isSameChip));
+}
+
 /** Chips have one fixed width, so FlatList can start at the open unit and mount only its neighbors, without measuring. */
 export function UnitSwitcher({width}) {
     const styles = useStyles();
     const {runCommand} = useCommands();
-    const summaries = useStoreValue((state) => state.summaries);
+    const summaries = useStoreValue((state) => state.summaries, {isSameValue: hasSameChips});
     const unitId = useSheetValue(({unit}) => unit.id);
     const waitingTurn = useMemo(() => getWaitingTurn(summaries), [summaries]);
     const openUnit = useCallback((id) => runCommand((store) => store.openUnit(id)), [runCommand]);

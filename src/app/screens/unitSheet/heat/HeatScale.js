@@ -6,6 +6,7 @@ import {useTheme} from 'app/theme';
 import {describeHeatEffects, describeHeatThreshold, getHeatState, MAX_HEAT} from 'core/rules/heatScale';
 
 const STEP_VALUES = Array.from({length: MAX_HEAT + 1}, (_, index) => MAX_HEAT - index);
+const STEP_STATES = Object.fromEntries(STEP_VALUES.map((value) => [value, getHeatState(value)]));
 const MIN_STEP_HEIGHT = 15;
 const CELL_WIDTH = 40;
 const CELL_INSET = 1;
@@ -16,7 +17,7 @@ function Cells({heat, stepHeight}) {
     const getTop = (value) => (MAX_HEAT - value) * stepHeight;
     const pathsByColor = {};
     for (const value of STEP_VALUES) {
-        const color = value <= heat ? fills[getHeatState(value)].fill : colors.raised;
+        const color = value <= heat ? fills[STEP_STATES[value]].fill : colors.raised;
         const cellPath = `M${CELL_INSET} ${getTop(value) + CELL_INSET}H${CELL_WIDTH - CELL_INSET}v${stepHeight - 2 * CELL_INSET}H${CELL_INSET}z`;
         pathsByColor[color] = (pathsByColor[color] ?? '') + cellPath;
     }
@@ -36,7 +37,7 @@ const Step = memo(function Step({value, height, isReached, onSelect}) {
     const effect = describeHeatThreshold(value);
     return (
         <Touchable testID={`heat-step-${value}`} label={`Heat ${value}`} onPress={() => onSelect(value)} style={[styles.step, {height}]}>
-            <Text variant="tag" color={isReached ? fills[getHeatState(value)].text : 'secondary'} align="center" scale={scale} style={styles.value}>
+            <Text variant="tag" color={isReached ? fills[STEP_STATES[value]].text : 'secondary'} align="center" scale={scale} style={styles.value}>
                 {value}
             </Text>
             {effect !== null && (

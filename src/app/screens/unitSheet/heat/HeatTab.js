@@ -14,7 +14,10 @@ import {HeatScale} from './HeatScale';
 
 const SCALE_PADDING = 6;
 
-function HeatCard({heat}) {
+const selectHeat = ({unit}) => unit.heat;
+
+function HeatCard() {
+    const heat = useSheetValue(selectHeat);
     const effects = describeHeatEffects(heat);
     const state = getHeatState(heat);
     return (
@@ -49,60 +52,54 @@ function HeatSinksCard() {
     );
 }
 
-export const HeatTab = memo(function HeatTab() {
+function ScaleCard() {
     const {performAction} = useCommands();
-    const heat = useSheetValue(({unit}) => unit.heat);
+    const heat = useSheetValue(selectHeat);
     const [size, onLayout] = useMeasuredSize('heat');
-    const {isShort} = useLayout();
     const scrollRef = useRef(null);
-    const selectHeat = useCallback((value) => performAction(setHeat, {heat: value}), [performAction]);
-    const stepHeat = (difference) => performAction(changeHeat, {difference});
+    const selectStep = useCallback((value) => performAction(setHeat, {heat: value}), [performAction]);
     // A scale that has to scroll starts at the end that holds the current heat.
     const showCurrentHeat = () => heat < MAX_HEAT / 2 && scrollRef.current?.scrollToEnd({animated: false});
+    return (
+        <Card style={styles.scale}>
+            <ScrollView
+                ref={scrollRef}
+                onLayout={onLayout}
+                onContentSizeChange={showCurrentHeat}
+                alwaysBounceVertical={false}
+                contentContainerStyle={styles.scaleContent}>
+                <HeatScale heat={heat} height={size.height - 2 * SCALE_PADDING - 1} onSelect={selectStep} />
+            </ScrollView>
+        </Card>
+    );
+}
 
+function HeatButtons() {
+    const {performAction} = useCommands();
+    const {isCold, isAtMaximum} = useSheetValue(({unit}) => ({isCold: unit.heat === 0, isAtMaximum: unit.heat === MAX_HEAT}));
+    const stepHeat = (difference) => performAction(changeHeat, {difference});
+    return (
+        <>
+            <View style={styles.steps}>
+                <Button testID="heat-decrease" icon="minus" label="Decrease heat" isDisabled={isCold} onPress={() => stepHeat(-1)} style={styles.step} />
+                <Button testID="heat-increase" icon="plus" label="Increase heat" isDisabled={isAtMaximum} onPress={() => stepHeat(1)} style={styles.step} />
+            </View>
+            <Button title="Cool down" variant="primary" isCompact isDisabled={isCold} onPress={() => performAction(dissipateHeat)} style={styles.coolDown} />
+        </>
+    );
+}
+
+export const HeatTab = memo(function HeatTab() {
+    const {isShort} = useLayout();
     return (
         <View style={styles.tab}>
-            <Card style={styles.scale}>
-                <ScrollView
-                    ref={scrollRef}
-                    onLayout={onLayout}
-                    onContentSizeChange={showCurrentHeat}
-                    alwaysBounceVertical={false}
-                    contentContainerStyle={styles.scaleContent}>
-                    <HeatScale heat={heat} height={size.height - 2 * SCALE_PADDING - 1} onSelect={selectHeat} />
-                </ScrollView>
-            </Card>
+            <ScaleCard />
             <View style={styles.controls}>
                 <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.cards}>
                     <HeatSinksCard />
-                    {!isShort && <HeatCard heat={heat} />}
+                    {!isShort && <HeatCard />}
                 </ScrollView>
-                <View style={styles.steps}>
-                    <Button
-                        testID="heat-decrease"
-                        icon="minus"
-                        label="Decrease heat"
-                        isDisabled={heat === 0}
-                        onPress={() => stepHeat(-1)}
-                        style={styles.step}
-                    />
-                    <Button
-                        testID="heat-increase"
-                        icon="plus"
-                        label="Increase heat"
-                        isDisabled={heat === MAX_HEAT}
-                        onPress={() => stepHeat(1)}
-                        style={styles.step}
-                    />
-                </View>
-                <Button
-                    title="Cool down"
-                    variant="primary"
-                    isCompact
-                    isDisabled={heat === 0}
-                    onPress={() => performAction(dissipateHeat)}
-                    style={styles.coolDown}
-                />
+                <HeatButtons />
             </View>
         </View>
     );
