@@ -71,9 +71,11 @@ test('7. a destroyed hip gives Walk 2, Run 3', async () => {
 test('8. a destroyed weapon is unchecked and cannot be checked', async () => {
     const getCheckbox = () => screen.getByRole('checkbox', {name: /^Medium Laser, Center Torso/});
     await renderSheet([UNIT]);
-    pressById('tab-weapons', 'weapon-checkbox');
+    pressById('tab-weapons');
+    fireEvent.press(getCheckbox());
     expect(getCheckbox()).toBeChecked();
-    pressById('tab-criticals', 'slot-CT-11', 'tab-weapons', 'weapon-checkbox');
+    pressById('tab-criticals', 'slot-CT-11', 'tab-weapons');
+    fireEvent.press(getCheckbox());
     expect(getCheckbox()).not.toBeChecked();
     expect(getCheckbox()).toBeDisabled();
     expect(getCheckbox()).toHaveTextContent(/Destroyed/);

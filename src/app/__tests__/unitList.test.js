@@ -98,6 +98,17 @@ describe('archives', () => {
         expect(getCardNames()).toEqual(['Sample Skiff SK-2', 'Sample Skiff SK-2 (2)']);
     });
 
+    test('a double tap imports the choice once', async () => {
+        const services = await renderApp();
+        await pickFiles(services, {'units.zip': ARCHIVE});
+        pressByLabel('Add Skiff SK-2');
+        const importButton = screen.getByTestId('archive-import-button');
+        fireEvent.press(importButton);
+        fireEvent.press(importButton);
+        await flushTasks();
+        expect(services.repository.loadSummarySheets()).toHaveLength(1);
+    });
+
     test('the last archive opens after a restart without the picker', async () => {
         const services = await renderApp();
         await pickFiles(services, {'units.zip': ARCHIVE});

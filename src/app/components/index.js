@@ -11,7 +11,7 @@ export {Screen, ScrollContent} from './Screen';
 export {Section, SectionLabel} from './Section';
 export {Silhouette} from './Silhouette';
 export {Stepper} from './Stepper';
-export {Text} from './Text';
+export {getFontStyle, Text} from './Text';
 export {SearchField, TextField} from './TextField';
 export {Toast} from './Toast';
 export {Touchable} from './Touchable';

@@ -1,4 +1,4 @@
-import {useMemo, useState} from 'react';
+import {useMemo, useRef, useState} from 'react';
 import {v4 as createUuid} from 'uuid';
 import {MAX_ARCHIVE_BYTES, openArchive} from 'core/import/archive';
 import {readFileWithinLimit} from 'core/import/readFile';
@@ -13,17 +13,22 @@ export function useArchiveView() {
     const {archiveStorage} = useServices();
     const {showToast} = useToast();
     const [archiveView, setArchiveView] = useState(null);
+    // Identifies the latest request, so that a slow archive cannot replace one that was opened after it.
+    const requestRef = useRef(null);
 
     const commands = useMemo(() => {
         async function showArchive(name, loadBytes) {
+            const request = {};
+            const publishView = (view) => requestRef.current === request && setArchiveView(view);
+            requestRef.current = request;
             setArchiveView(null);
             await waitForRender();
             try {
                 const archive = openArchive(await loadBytes());
-                setArchiveView({name, archive});
+                publishView({name, archive});
                 return archive;
             } catch (failure) {
-                setArchiveView({name, failure});
+                publishView({name, failure});
                 return null;
             }
         }
@@ -56,6 +61,11 @@ export function useArchiveView() {
             }
         }
 
+        function closeArchive() {
+            requestRef.current = null;
+            setArchiveView(null);
+        }
+
         function openSavedArchive() {
             const {archiveId, archiveName} = store.getState().settings;
             return showArchive(archiveName, () => archiveStorage.loadBytes(archiveId));
@@ -64,7 +74,7 @@ export function useArchiveView() {
         return {
             openPickedArchive,
             openSavedArchive,
-            closeArchive: () => setArchiveView(null),
+            closeArchive,
             removeSavedArchive: () => replaceSavedArchive('', '').catch(() => showToast('Could not save')),
         };
     }, [store, archiveStorage, showToast]);

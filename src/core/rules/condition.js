@@ -45,6 +45,11 @@ export function getComponentSlots(sheet, component) {
     return groupSlotsByComponent(sheet.slots).get(component.id) ?? [];
 }
 
+/** Returns the codes of the locations that `component` occupies, its own first. */
+export function getComponentLocations(sheet, component) {
+    return [...new Set([component.locationCode, ...getComponentSlots(sheet, component).map((slot) => slot.locationCode)])];
+}
+
 /** A location is lost when it is destroyed, or when it is the arm (a quad's front leg) of a destroyed side torso. */
 export function isLocationLost(sheet, code) {
     const structureCode = getStructureCode(code);

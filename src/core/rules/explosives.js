@@ -1,5 +1,5 @@
 import {getEquipment} from 'core/equipment';
-import {getComponents, getComponentSlots} from './condition';
+import {getComponentLocations, getComponents, getComponentSlots} from './condition';
 
 export function isExplosive(sheet, component) {
     const isSpent = sheet.ammoStates[component.id]?.isEmpty || sheet.weaponStates[component.id]?.condition === 'spent';
@@ -10,7 +10,7 @@ export function isExplosive(sheet, component) {
 /** Returns whether an unmarked explosive component has a slot in the location `code`. */
 export function hasLiveExplosive(sheet, code) {
     return getComponents(sheet).some(
-        (component) => !component.destroyed && isExplosive(sheet, component) && getComponentSlots(sheet, component).some((slot) => slot.locationCode === code),
+        (component) => !component.destroyed && isExplosive(sheet, component) && getComponentLocations(sheet, component).includes(code),
     );
 }
 

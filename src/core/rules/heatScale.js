@@ -3,13 +3,14 @@ const AUTOMATIC_FAILURE = Infinity;
 
 /** For each effect, its value by heat threshold, and its wording. Only the highest threshold reached applies. */
 const HEAT_EFFECTS = {
-    walkModifier: {values: {5: -1, 10: -2, 15: -3, 20: -4, 25: -5}, describe: (value) => `−${-value} movement`},
-    toHitModifier: {values: {8: 1, 13: 2, 17: 3, 24: 4}, describe: (value) => `+${value} to fire`},
+    walkModifier: {values: {5: -1, 10: -2, 15: -3, 20: -4, 25: -5}, describe: (value) => `−${-value} movement`, abbreviate: (value) => `−${-value} move`},
+    toHitModifier: {values: {8: 1, 13: 2, 17: 3, 24: 4}, describe: (value) => `+${value} to fire`, abbreviate: (value) => `+${value} fire`},
     shutdownTarget: {
         values: {14: 4, 18: 6, 22: 8, 26: 10, 30: AUTOMATIC_FAILURE},
         describe: (value) => (value === AUTOMATIC_FAILURE ? 'Shutdown' : `Shutdown, avoid on ${value}+`),
+        abbreviate: (value) => (value === AUTOMATIC_FAILURE ? 'shutdown' : `shutdown ${value}+`),
     },
-    explosionTarget: {values: {19: 4, 23: 6, 28: 8}, describe: (value) => `Ammo explosion, avoid on ${value}+`},
+    explosionTarget: {values: {19: 4, 23: 6, 28: 8}, describe: (value) => `Ammo explosion, avoid on ${value}+`, abbreviate: (value) => `ammo ${value}+`},
 };
 
 function getEffectValue({values}, heat) {
@@ -21,10 +22,10 @@ export function getHeatEffects(heat) {
     return Object.fromEntries(Object.entries(HEAT_EFFECTS).map(([name, effect]) => [name, getEffectValue(effect, heat)]));
 }
 
-export function describeHeatEffects(heat) {
+export function describeHeatEffects(heat, {isAbbreviated = false} = {}) {
     return Object.values(HEAT_EFFECTS)
         .filter((effect) => getEffectValue(effect, heat) !== 0)
-        .map((effect) => effect.describe(getEffectValue(effect, heat)));
+        .map((effect) => (isAbbreviated ? effect.abbreviate : effect.describe)(getEffectValue(effect, heat)));
 }
 
 /** Describes the effect that begins at exactly `heat`, or returns null. */

@@ -1,5 +1,13 @@
 import {getEquipment} from 'core/equipment';
-import {getComponentsByRole, getComponentSlots, getDestroyedLegActuators, getLostLegCodes, getWorkingComponents, hasWorkingComponent, isHip} from './condition';
+import {
+    getComponentLocations,
+    getComponentsByRole,
+    getDestroyedLegActuators,
+    getLostLegCodes,
+    getWorkingComponents,
+    hasWorkingComponent,
+    isHip,
+} from './condition';
 import {getHeatEffects} from './heatScale';
 import {isLeg} from './locations';
 import {getSystems} from './status';
@@ -36,8 +44,7 @@ export function getValueAtRange(figure, rangeIndex) {
 }
 
 function getArmTerms(sheet, weapon, rules) {
-    const locationCodes = [weapon.locationCode, ...getComponentSlots(sheet, weapon).map((slot) => slot.locationCode)];
-    const armCode = locationCodes.find((code) => code === 'LA' || code === 'RA');
+    const armCode = getComponentLocations(sheet, weapon).find((code) => code === 'LA' || code === 'RA');
     const isDestroyed = (role) => getComponentsByRole(sheet, role).some((actuator) => actuator.locationCode === armCode && actuator.destroyed);
     const isEnhanced =
         weapon.locationCode === armCode && !isLeg(armCode, sheet.unit.configuration) && hasWorkingComponent(sheet, 'actuatorEnhancement', armCode);

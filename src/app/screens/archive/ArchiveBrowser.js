@@ -36,6 +36,13 @@ export function ArchiveBrowser({archive, onImport}) {
         setCopyCounts((counts) => ({...counts, [id]: clampValue((counts[id] ?? 0) + difference, 0, MAX_COPY_COUNT)}));
     }, []);
 
+    /** Clearing the choice disables the button, so that a double tap imports once. */
+    function importChosenFiles() {
+        onImport(getChosenFiles(archive, copyCounts));
+        setCopyCounts({});
+        setIsReviewing(false);
+    }
+
     function changeQuery(text) {
         setQuery(text);
         setIsReviewing(false);
@@ -78,7 +85,7 @@ export function ArchiveBrowser({archive, onImport}) {
                 title={chosenCount === 0 ? 'Choose units to import' : `Import ${formatCount(chosenCount, 'unit')}`}
                 variant="primary"
                 isDisabled={chosenCount === 0}
-                onPress={() => onImport(getChosenFiles(archive, copyCounts))}
+                onPress={importChosenFiles}
                 style={styles.importButton}
             />
         </>

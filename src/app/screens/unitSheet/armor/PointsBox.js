@@ -2,7 +2,7 @@ import isEqual from 'fast-deep-equal';
 import {memo, useId} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {ClipPath, Defs, Path} from 'react-native-svg';
-import {Text} from 'app/components';
+import {getFontStyle, Text} from 'app/components';
 import {useTheme} from 'app/theme';
 
 const HATCH_SPACING = 9;
@@ -40,6 +40,8 @@ const PlateShape = memo(function PlateShape({width, height, corners, state}) {
 /** A chamfered box that shows "left/max", between an optional `topLabel` and `bottomLabel`. */
 export const PointsBox = memo(function PointsBox({box, width, height, corners, topLabel, bottomLabel, labelScale, numberScale}) {
     const color = useTheme().fills[box.state].text;
+    // On Android, a smaller line height in nested text would apply to the whole line and clip the large digits.
+    const {lineHeight} = getFontStyle('title', numberScale);
     const renderLabel = (label) =>
         label && (
             <Text variant="tag" color={color} scale={labelScale} numberOfLines={1}>
@@ -52,7 +54,7 @@ export const PointsBox = memo(function PointsBox({box, width, height, corners, t
             {renderLabel(topLabel)}
             <Text variant="title" color={color} scale={numberScale} numberOfLines={1}>
                 {box.left}
-                <Text variant="title" color={color} scale={Math.max(0.5 * labelScale, 0.6 * numberScale)}>{`/${box.max}`}</Text>
+                <Text variant="title" color={color} scale={Math.max(0.5 * labelScale, 0.6 * numberScale)} style={{lineHeight}}>{`/${box.max}`}</Text>
             </Text>
             {renderLabel(bottomLabel)}
         </View>

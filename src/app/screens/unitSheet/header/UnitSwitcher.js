@@ -1,10 +1,10 @@
 import isEqual from 'fast-deep-equal';
-import {memo, useCallback, useMemo, useState} from 'react';
+import {memo, useCallback, useMemo, useRef, useState} from 'react';
 import {FlatList, View} from 'react-native';
 import {Icon, Silhouette, Text, Touchable} from 'app/components';
 import {useCommands, useSheetValue, useStoreValue} from 'app/providers';
 import {describeDamage} from 'app/text/summaries';
-import {createStyleHook, RADIUS, TOUCH_TARGET} from 'app/theme';
+import {createStyleHook, RADIUS, TOUCH_TARGET, useReducedMotion} from 'app/theme';
 import {getWaitingTurn} from 'core/store/summaries';
 
 const SIDE_MARGIN = 6;
@@ -27,7 +27,7 @@ function fitName(name, chipWidth) {
               .join('')} ${words.at(-1)}`.trim();
 }
 
-const UnitChip = memo(function UnitChip({summary, width, isSelected, hasEndedTurn, onSelect}) {
+const UnitChip = memo(function UnitChip({summary, index, width, isSelected, hasEndedTurn, onSelect}) {
     const styles = useStyles();
     const {name, nickname, chassis, model, copySuffix, status} = summary;
     const stateText = status.isDestroyed ? 'destroyed' : describeDamage(summary);
@@ -39,7 +39,7 @@ const UnitChip = memo(function UnitChip({summary, width, isSelected, hasEndedTur
             role="tab"
             label={[name, stateText, hasEndedTurn && 'turn ended'].filter(Boolean).join(', ')}
             isSelected={isSelected}
-            onPress={() => onSelect(summary.id)}
+            onPress={() => onSelect(summary.id, index)}
             style={[styles.target, {width}]}>
             <View style={[styles.chip, isSelected && styles.selectedChip]}>
                 <View style={styles.figure}>
@@ -88,7 +88,17 @@ export function UnitSwitcher({width}) {
     const summaries = useStoreValue((state) => state.summaries, {isSameValue: hasSameChips});
     const unitId = useSheetValue(({unit}) => unit.id);
     const waitingTurn = useMemo(() => getWaitingTurn(summaries), [summaries]);
-    const openUnit = useCallback((id) => runCommand((store) => store.openUnit(id)), [runCommand]);
+    const listRef = useRef(null);
+    const isMotionReduced = useReducedMotion();
+
+    // Centering the chosen chip brings the next unit within reach.
+    const openUnit = useCallback(
+        (unitIdToOpen, index) => {
+            runCommand((store) => store.openUnit(unitIdToOpen));
+            listRef.current.scrollToIndex({index, viewPosition: 0.5, animated: !isMotionReduced});
+        },
+        [runCommand, isMotionReduced],
+    );
 
     const listWidth = width - 2 * SIDE_MARGIN;
     const chipWidth = Math.min(MAX_CHIP_WIDTH, listWidth / (summaries.length > FITTED_CHIP_COUNT ? SCROLLING_CHIP_COUNT : summaries.length));
@@ -100,6 +110,7 @@ export function UnitSwitcher({width}) {
     return (
         <View role="tablist" aria-label="Units" style={[styles.switcher, {width: listWidth}]}>
             <FlatList
+                ref={listRef}
                 horizontal
                 data={summaries}
                 keyExtractor={({id}) => id}
@@ -108,9 +119,10 @@ export function UnitSwitcher({width}) {
                 initialNumToRender={FITTED_CHIP_COUNT + 1}
                 windowSize={3}
                 showsHorizontalScrollIndicator={false}
-                renderItem={({item}) => (
+                renderItem={({item, index}) => (
                     <UnitChip
                         summary={item}
+                        index={index}
                         width={chipWidth}
                         isSelected={item.id === unitId}
                         hasEndedTurn={item.turn === waitingTurn && !item.status.isDestroyed}

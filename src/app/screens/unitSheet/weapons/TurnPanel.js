@@ -48,7 +48,7 @@ function selectProjection(sheet) {
     const relation = heat + generatedHeat - dissipation === value ? '=' : 'gives';
     return {
         title: joinDetails(`End turn ${turn}`, `heat ${heat} + ${generatedHeat} − ${dissipation} ${relation} ${value}`),
-        effects: joinDetails(!isComplete && 'Heat incomplete', ...describeHeatEffects(value).reverse()),
+        effects: joinDetails(!isComplete && 'Heat incomplete', ...describeHeatEffects(value, {isAbbreviated: true})),
     };
 }
 
@@ -75,7 +75,7 @@ function EndTurnButton() {
                 {title}
             </Text>
             {effects !== '' && (
-                <Text variant="tag" color="onAccent" align="center" numberOfLines={1}>
+                <Text variant="tag" color="onAccent" align="center" numberOfLines={3}>
                     {effects}
                 </Text>
             )}

@@ -1,7 +1,7 @@
 /** What the Weapons tab shows of each weapon and bin. */
 import {joinDetails} from 'app/text/format';
 import {getEquipment} from 'core/equipment';
-import {getComponentsByKind, isComponentDisabled} from 'core/rules/condition';
+import {getComponentLocations, getComponentsByKind, isComponentDisabled} from 'core/rules/condition';
 import {capitalizeText, formatCount, getLocationName} from 'core/rules/names';
 import {getRangeIndex, getToHit, getValueAtRange} from 'core/rules/toHit';
 import {getCompatibleBins, getPendingAmmoUses, getWeaponBin, getWeaponProfile} from 'core/rules/weapons';
@@ -27,6 +27,12 @@ export function describeFigures(figures) {
     return figures === null ? 'No statistics' : `Heat ${figures.heat} · damage ${figures.damage} · range ${figures.ranges}`;
 }
 
+function describeLocations(sheet, weapon) {
+    return getComponentLocations(sheet, weapon)
+        .map((code) => getLocationName(code, sheet.unit.configuration))
+        .join(' + ');
+}
+
 function describeAmmo(sheet, weapon) {
     const bins = getCompatibleBins(sheet, weapon);
     const bin = getWeaponBin(sheet, weapon);
@@ -45,14 +51,14 @@ function getUnavailableReason(sheet, weapon) {
 }
 
 export function selectWeapon(sheet, weapon, rules) {
-    const {configuration, targetDistance} = sheet.unit;
+    const {targetDistance} = sheet.unit;
     const {declared, isShotPending, isMissed, shotCount} = sheet.weaponStates[weapon.id];
     const profile = getWeaponProfile(sheet, weapon, rules);
     return {
         id: weapon.id,
         name: weapon.name,
         details: joinDetails(
-            getLocationName(weapon.locationCode, configuration),
+            describeLocations(sheet, weapon),
             weapon.isRearMounted && 'rear',
             profile?.minRange > 0 && `min ${profile.minRange}`,
             describeAmmo(sheet, weapon),
@@ -69,8 +75,16 @@ export function selectWeapon(sheet, weapon, rules) {
     };
 }
 
+/** Forward weapons come first, from the longest range down, so that those which reach a target stand together. */
+function compareWeapons(first, second) {
+    const getLongRange = (weapon) => getEquipment(weapon.catalogId)?.ranges?.at(-1) ?? 0;
+    return first.isRearMounted - second.isRearMounted || getLongRange(second) - getLongRange(first);
+}
+
 export function selectWeapons(sheet, rules) {
-    return getComponentsByKind(sheet, 'weapon').map((weapon) => selectWeapon(sheet, weapon, rules));
+    return getComponentsByKind(sheet, 'weapon')
+        .sort(compareWeapons)
+        .map((weapon) => selectWeapon(sheet, weapon, rules));
 }
 
 export function selectBin(sheet, bin) {
