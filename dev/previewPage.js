@@ -12,13 +12,14 @@ function getSamplePath(name) {
 }
 
 /** Opens `url` with empty storage. `pageErrors` collects uncaught errors. */
-async function openPreviewPage(browser, url, {viewport = PHONE_VIEWPORT, ...contextOptions} = {}) {
+async function openPreviewPage(browser, url, {viewport = PHONE_VIEWPORT, insets = {}, ...contextOptions} = {}) {
     const context = await browser.newContext({viewport, hasTouch: true, isMobile: true, reducedMotion: 'reduce', ...contextOptions});
     const page = await context.newPage();
     const session = await context.newCDPSession(page);
     const pageErrors = [];
     page.on('pageerror', (error) => pageErrors.push(error));
     page.setDefaultTimeout(15000);
+    await session.send('Emulation.setSafeAreaInsetsOverride', {insets});
     await page.goto(url);
 
     const findById = (testId, index = 0) => page.getByTestId(testId).filter({visible: true}).nth(index);

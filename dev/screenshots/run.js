@@ -8,12 +8,13 @@ const {SCENES} = require('./scenes');
 const PORT = 8084;
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../build/screenshots');
 const SETTLE_DELAY_MS = 250;
+// `insets` are those of the status bar, the notch and the home bar.
 const VIEWPORTS = [
     {width: 360, height: 640},
-    {width: 390, height: 844},
-    {width: 844, height: 390},
-    {width: 820, height: 1180},
-    {width: 1180, height: 820},
+    {width: 390, height: 844, insets: {top: 47, bottom: 34}},
+    {width: 844, height: 390, insets: {left: 47, right: 47, bottom: 21}},
+    {width: 820, height: 1180, insets: {top: 24, bottom: 20}},
+    {width: 1180, height: 820, insets: {top: 24, bottom: 20}},
 ];
 
 function getVariants(filters) {
@@ -23,7 +24,8 @@ function getVariants(filters) {
 }
 
 async function captureScene(browser, url, {name, viewport, colorScheme}, showScene) {
-    const preview = await openPreviewPage(browser, url, {viewport, colorScheme, deviceScaleFactor: 2});
+    const {insets, ...size} = viewport;
+    const preview = await openPreviewPage(browser, url, {viewport: size, insets, colorScheme, deviceScaleFactor: 2});
     await showScene(preview, async (stateName, {delayMs = SETTLE_DELAY_MS} = {}) => {
         await preview.page.waitForTimeout(delayMs);
         await preview.page.screenshot({path: path.join(OUTPUT_DIRECTORY, name, `${stateName}.png`)});

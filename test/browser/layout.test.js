@@ -3,8 +3,9 @@ const {setUpBrowser} = require('./setUpBrowser');
 const {openList, openSheet} = setUpBrowser();
 
 const MIN_TARGET_SIZE = 44;
-// A 390 × 844 phone less its status bar and home bar.
-const SAFE_VIEWPORT = {width: 390, height: 769};
+const SCROLL_SETTLE_MS = 500;
+// The status bar and the home bar of a 390 × 844 phone.
+const PHONE_INSETS = {top: 47, bottom: 34};
 const LONG_NAME = `"Quoted" 🤖 مقاتل ${'W'.repeat(500)} ${'word '.repeat(90)}`;
 
 function findSmallTargets(page) {
@@ -23,7 +24,7 @@ function findSmallTargets(page) {
 }
 
 test.each(['brawler', 'mule', 'trivet'])('the whole diagram of the %s fits a phone without scrolling', async (sampleName) => {
-    const {findById} = await openSheet([sampleName], {viewport: SAFE_VIEWPORT});
+    const {findById} = await openSheet([sampleName], {insets: PHONE_INSETS});
     const overflow = await findById('location-HD').evaluate((element) => {
         const scrollView = element.parentElement.parentElement.parentElement;
         return scrollView.scrollHeight - scrollView.clientHeight;
@@ -53,4 +54,18 @@ test('a nickname of 1,000 characters leaves the controls of the card and the hea
     await tapAll(findByLabel('Save'));
     expect((await findById('unit-card').boundingBox()).height).toBeLessThan(150);
     await tapInPlace('unit-menu-button', 'dialog-close', 'unit-card', 'location-CT', 'undo-button');
+});
+
+test.each([844, 640])('at height %i, the Criticals tab reopens with the last location at the top', async (height) => {
+    const {tapAll, findById, page} = await openSheet(['anvil'], {viewport: {width: 390, height}});
+    const measureTop = async (code) => {
+        await page.waitForTimeout(SCROLL_SETTLE_MS);
+        return Math.round((await findById(`location-menu-${code}`).boundingBox()).y);
+    };
+    await tapAll('tab-criticals', 'criticals-location-CT');
+    const expectedTop = await measureTop('CT');
+    for (const code of ['CT', 'LT', 'RT', 'RA', 'LL', 'RL']) {
+        await tapAll(`criticals-location-${code}`, 'tab-pilot', 'tab-criticals');
+        expect([code, await measureTop(code)]).toEqual([code, expectedTop]);
+    }
 });

@@ -17,6 +17,7 @@ export function useArchiveView() {
     const requestRef = useRef(null);
 
     const commands = useMemo(() => {
+        /** Resolves to the bytes of a valid archive, else to null. */
         async function showArchive(name, loadBytes) {
             const request = {};
             const publishView = (view) => requestRef.current === request && setArchiveView(view);
@@ -24,9 +25,9 @@ export function useArchiveView() {
             setArchiveView(null);
             await waitForRender();
             try {
-                const archive = openArchive(await loadBytes());
-                publishView({name, archive});
-                return archive;
+                const bytes = await loadBytes();
+                publishView({name, archive: openArchive(bytes)});
+                return bytes;
             } catch (failure) {
                 publishView({name, failure});
                 return null;
@@ -54,10 +55,10 @@ export function useArchiveView() {
         }
 
         async function openPickedArchive(file) {
-            const archive = await showArchive(file.name, () => readFileWithinLimit(file, MAX_ARCHIVE_BYTES));
+            const bytes = await showArchive(file.name, () => readFileWithinLimit(file, MAX_ARCHIVE_BYTES));
             await file.release();
-            if (archive !== null) {
-                await keepArchive(file.name, archive.bytes);
+            if (bytes !== null) {
+                await keepArchive(file.name, bytes);
             }
         }
 

@@ -21,7 +21,10 @@ function compareEntries(first, second) {
     return first.searchText < second.searchText ? -1 : Number(first.searchText > second.searchText);
 }
 
-/** Returns `{bytes, entries}` with the archive's unit files in alphabetical order. Nothing is inflated. */
+/**
+ * Returns `{entries, readEntry}`, with the archive's unit files in alphabetical order. Nothing is inflated.
+ * The bytes stay inside `readEntry`, because React's development build walks every element of a prop.
+ */
 export function openArchive(bytes) {
     const zipEntries = readZipDirectory(bytes).filter(({path}) => isUnitFileName(path) && !MACOS_METADATA_PATTERN.test(path));
     if (zipEntries.length === 0) {
@@ -30,16 +33,16 @@ export function openArchive(bytes) {
     if (zipEntries.every((zipEntry) => zipEntry.isEncrypted)) {
         throw new ImportError('ENCRYPTED_ARCHIVE');
     }
-    return {bytes, entries: zipEntries.map(createUnitEntry).sort(compareEntries)};
+    return {entries: zipEntries.map(createUnitEntry).sort(compareEntries), readEntry: (zipEntry) => readZipEntry(bytes, zipEntry, MAX_UNIT_FILE_BYTES)};
 }
 
 /** Returns a PickedFile for each copy in `copyCounts`, an object of counts by entry id. An entry is inflated when it is read. */
-export function getChosenFiles({bytes, entries}, copyCounts) {
+export function getChosenFiles({entries, readEntry}, copyCounts) {
     return entries.flatMap(({id, fileName, zipEntry}) =>
         Array.from({length: copyCounts[id] ?? 0}, () => ({
             name: fileName,
             getSize: async () => zipEntry.size,
-            readBytes: async () => readZipEntry(bytes, zipEntry, MAX_UNIT_FILE_BYTES),
+            readBytes: async () => readEntry(zipEntry),
             release: async () => {},
         })),
     );

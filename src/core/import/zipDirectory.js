@@ -5,7 +5,7 @@
 import {utf8toStringLoose} from '@exodus/bytes/utf8.js';
 import {ImportError} from './ImportError';
 
-export const MAX_ENTRY_COUNT = 50000;
+const MAX_ENTRY_COUNT = 50000;
 
 const END_RECORD = {signature: 0x06054b50, length: 22, entryCount: 10, directoryOffset: 16};
 const ZIP64_LOCATOR = {signature: 0x07064b50, length: 20, recordOffset: 8};

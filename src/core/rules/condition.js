@@ -1,19 +1,9 @@
 /** Which locations and components of a sheet still work. */
 import {getEquipment} from 'core/equipment';
 import {getInwardCode, getLegCodes, getStructureCode} from './locations';
+import {memoizeByTable} from './memoizeByTable';
 
 const ARM_CODES = ['LA', 'RA'];
-
-/** Sheets are immutable, so a value derived from one of their tables is valid for as long as that table is referenced. */
-function memoizeByTable(deriveValue) {
-    const cache = new WeakMap();
-    return (table) => {
-        if (!cache.has(table)) {
-            cache.set(table, deriveValue(table));
-        }
-        return cache.get(table);
-    };
-}
 
 const sortComponents = memoizeByTable((components) => Object.values(components).sort((first, second) => first.sortOrder - second.sortOrder));
 

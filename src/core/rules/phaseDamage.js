@@ -1,24 +1,28 @@
 import {countWholePoints} from './armorTypes';
+import {memoizeByTable} from './memoizeByTable';
 import {sumValues} from './terms';
 
 export const PHASE_DAMAGE_THRESHOLD = 20;
 
-function getLayerPhaseDamage(sheet, layerEvents) {
-    const [{locationId, layer}] = layerEvents;
-    const location = sheet.locations[locationId];
-    const layerType = layer === 'armor' ? location.armorType : location.structureType;
-    const totalDamage = sumValues(layerEvents, (event) => event.amount);
-    const earlierDamage = sumValues(layerEvents, (event) => (event.phase === sheet.unit.phase ? 0 : event.amount));
-    return countWholePoints(totalDamage, layerType) - countWholePoints(earlierDamage, layerType);
-}
+/** Returns `{locationId, layer, total, amountsByPhase}` for each damaged layer. A location that is blown off has taken no damage. */
+const sumEventsByLayer = memoizeByTable((damageEvents) => {
+    const sums = {armor: {}, structure: {}};
+    Object.values(damageEvents).forEach(({locationId, layer, amount, phase, cause}) => {
+        if (cause !== 'blownOff') {
+            const sum = (sums[layer][locationId] ??= {locationId, layer, total: 0, amountsByPhase: {}});
+            sum.total += amount;
+            sum.amountsByPhase[phase] = (sum.amountsByPhase[phase] ?? 0) + amount;
+        }
+    });
+    return [...Object.values(sums.armor), ...Object.values(sums.structure)];
+});
 
 /** Returns the damage taken in the unit's current phase. It is derived from the damage events, so taking a hit back corrects it. */
 export function getPhaseDamage(sheet) {
-    const eventsByLayer = {};
-    for (const event of Object.values(sheet.damageEvents)) {
-        if (event.cause !== 'blownOff') {
-            (eventsByLayer[`${event.locationId} ${event.layer}`] ??= []).push(event);
-        }
-    }
-    return sumValues(Object.values(eventsByLayer), (layerEvents) => getLayerPhaseDamage(sheet, layerEvents));
+    return sumValues(sumEventsByLayer(sheet.damageEvents), ({locationId, layer, total, amountsByPhase}) => {
+        const {armorType, structureType} = sheet.locations[locationId];
+        const layerType = layer === 'armor' ? armorType : structureType;
+        const earlierDamage = total - (amountsByPhase[sheet.unit.phase] ?? 0);
+        return countWholePoints(total, layerType) - countWholePoints(earlierDamage, layerType);
+    });
 }

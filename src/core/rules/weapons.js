@@ -7,7 +7,7 @@ export function canWeaponFire(sheet, weapon) {
 }
 
 /** Fire is simultaneous, so a weapon that stopped working after its declaration still has a pending shot. */
-export function isWeaponFiring(weaponState) {
+function isWeaponFiring(weaponState) {
     return weaponState.declared || weaponState.isShotPending;
 }
 
@@ -19,7 +19,7 @@ export function getCompatibleBins(sheet, weapon) {
     });
 }
 
-export function isBinUsable(sheet, bin) {
+function isBinUsable(sheet, bin) {
     return !sheet.ammoStates[bin.id].isEmpty && !isComponentDisabled(sheet, bin);
 }
 

@@ -23,9 +23,13 @@ function diffRows(table, id, previousRow, nextRow) {
 }
 
 function diffTables(table, previousRows, nextRows) {
-    const ids = previousRows === nextRows ? [] : Object.keys({...previousRows, ...nextRows});
+    if (previousRows === nextRows) {
+        return [];
+    }
+    const updatedOrDeletedIds = Object.keys(previousRows).filter((id) => previousRows[id] !== nextRows[id]);
+    const insertedIds = Object.keys(nextRows).filter((id) => previousRows[id] === undefined);
     // Sorted, so that the result does not depend on the order in which the rows were loaded.
-    const changedIds = ids.filter((id) => previousRows[id] !== nextRows[id]).sort();
+    const changedIds = [...updatedOrDeletedIds, ...insertedIds].sort();
     return changedIds.flatMap((id) => diffRows(table, id, previousRows[id], nextRows[id]));
 }
 

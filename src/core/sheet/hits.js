@@ -11,7 +11,7 @@ export function createHit(sheet, cause, timestamp) {
     return {hitId: getNextNumber(Object.values(sheet.damageEvents), 'hitId'), cause, phase: sheet.unit.phase, createdAt: timestamp};
 }
 
-export function getPointsLeft(sheet, faceCode, layer) {
+function getPointsLeft(sheet, faceCode, layer) {
     return layer === 'armor' ? sheet.locations[faceCode].armorLeft : sheet.locations[getStructureCode(faceCode)].structureLeft;
 }
 

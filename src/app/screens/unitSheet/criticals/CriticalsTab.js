@@ -100,6 +100,7 @@ export const CriticalsTab = memo(function CriticalsTab({focus, onFocus}) {
                     renderItem={renderSection}
                     initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
                     drawDistance={0}
+                    maintainVisibleContentPosition={{disabled: true}}
                     viewabilityConfig={VIEWABILITY_CONFIG}
                     onViewableItemsChanged={followScroll}
                     ListHeaderComponent={hasFixedSystems ? null : SystemHits}

@@ -53,8 +53,9 @@ function StatusItems({onShowCriticals}) {
     const styles = useStyles();
     const {performAction} = useCommands();
     const {turn, cause, markers, rolls} = useSheetValue(selectStatus);
+    // The key scrolls the strip back to its start when a new roll arrives there.
     return (
-        <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.items}>
+        <ScrollView key={rolls[0]?.id} horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.items}>
             {rolls.length === 0 && <SectionLabel isCompact>{`Turn ${turn}`}</SectionLabel>}
             {cause !== null && <Badge testID="destroyed-badge" state="destroyed">{`Destroyed: ${cause}`}</Badge>}
             {rolls.map((roll) => (

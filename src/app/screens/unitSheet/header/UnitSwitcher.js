@@ -9,11 +9,18 @@ import {getWaitingTurn} from 'core/store/summaries';
 
 const SIDE_MARGIN = 6;
 const MAX_CHIP_WIDTH = 150;
+const MAX_SCROLLING_CHIP_WIDTH = 108;
 const FITTED_CHIP_COUNT = 4;
 // With more units, part of a fifth chip shows that the row scrolls.
 const SCROLLING_CHIP_COUNT = 4.2;
 const NAME_INSET = 30;
-const CHARACTER_WIDTH = 6;
+const CHARACTER_WIDTH = 6.5;
+
+function getChipWidth(listWidth, chipCount) {
+    return chipCount > FITTED_CHIP_COUNT
+        ? Math.min(MAX_SCROLLING_CHIP_WIDTH, listWidth / SCROLLING_CHIP_COUNT)
+        : Math.min(MAX_CHIP_WIDTH, listWidth / chipCount);
+}
 
 /** Shortens the leading words of a name that would be cut off, so that "Long Range Walker" reads "L.R. Walker". */
 function fitName(name, chipWidth) {
@@ -101,10 +108,11 @@ export function UnitSwitcher({width}) {
     );
 
     const listWidth = width - 2 * SIDE_MARGIN;
-    const chipWidth = Math.min(MAX_CHIP_WIDTH, listWidth / (summaries.length > FITTED_CHIP_COUNT ? SCROLLING_CHIP_COUNT : summaries.length));
+    const chipWidth = getChipWidth(listWidth, summaries.length);
+    const visibleCount = Math.max(FITTED_CHIP_COUNT, Math.floor(listWidth / chipWidth));
     const [initialIndex] = useState(() => {
         const selectedIndex = summaries.findIndex(({id}) => id === unitId);
-        return selectedIndex < FITTED_CHIP_COUNT ? 0 : Math.min(selectedIndex - 1, summaries.length - FITTED_CHIP_COUNT);
+        return selectedIndex < visibleCount ? 0 : Math.min(selectedIndex - 1, summaries.length - visibleCount);
     });
 
     return (
@@ -116,7 +124,7 @@ export function UnitSwitcher({width}) {
                 keyExtractor={({id}) => id}
                 getItemLayout={(data, index) => ({index, length: chipWidth, offset: index * chipWidth})}
                 initialScrollIndex={initialIndex}
-                initialNumToRender={FITTED_CHIP_COUNT + 1}
+                initialNumToRender={visibleCount + 1}
                 windowSize={3}
                 showsHorizontalScrollIndicator={false}
                 renderItem={({item, index}) => (

@@ -78,7 +78,7 @@ export function selectWeapon(sheet, weapon, rules) {
 /** Forward weapons come first, from the longest range down, so that those which reach a target stand together. */
 function compareWeapons(first, second) {
     const getLongRange = (weapon) => getEquipment(weapon.catalogId)?.ranges?.at(-1) ?? 0;
-    return first.isRearMounted - second.isRearMounted || getLongRange(second) - getLongRange(first);
+    return first.isRearMounted - second.isRearMounted || getLongRange(second) - getLongRange(first) || first.name.localeCompare(second.name);
 }
 
 export function selectWeapons(sheet, rules) {
