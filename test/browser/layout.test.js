@@ -69,3 +69,11 @@ test.each([844, 640])('at height %i, the Criticals tab reopens with the last loc
         expect([code, await measureTop(code)]).toEqual([code, expectedTop]);
     }
 });
+
+test('a list under another screen does not mount its rows', async () => {
+    const {tapAll, page} = await openSheet(Array(40).fill('skiff'));
+    await page.waitForTimeout(SCROLL_SETTLE_MS);
+    await tapAll('back-button');
+    await page.waitForTimeout(SCROLL_SETTLE_MS);
+    expect(await page.getByTestId('unit-card').count()).toBeLessThan(20);
+});

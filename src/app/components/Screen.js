@@ -2,6 +2,7 @@ import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createStyleHook, MAX_CONTENT_WIDTH} from 'app/theme';
 import {IconButton} from './Button';
+import {Logo} from './Silhouette';
 import {Text} from './Text';
 
 /** A top bar over one centered column. `footer` stays at the bottom, above the keyboard. */
@@ -13,8 +14,14 @@ export function Screen({title, onBack, actions, footer, children}) {
         <KeyboardAvoidingView behavior="padding" style={styles.screen}>
             <View style={[styles.topBar, sideInsets, {paddingTop: insets.top}]}>
                 <View style={styles.topBarRow}>
-                    {onBack && <IconButton icon="back" label="Back" onPress={onBack} />}
-                    <Text variant={onBack ? 'heading' : 'title'} role="heading" isCompact numberOfLines={1} style={[styles.title, !onBack && styles.rootTitle]}>
+                    {onBack ? (
+                        <IconButton icon="back" label="Back" onPress={onBack} />
+                    ) : (
+                        <View style={styles.logo}>
+                            <Logo height={26} />
+                        </View>
+                    )}
+                    <Text variant={onBack ? 'heading' : 'title'} role="heading" isCompact numberOfLines={1} style={styles.title}>
                         {title}
                     </Text>
                     {actions}
@@ -40,7 +47,7 @@ const useStyles = createStyleHook(({colors}) => ({
     topBar: {backgroundColor: colors.surface, borderBottomWidth: 1, borderColor: colors.border},
     topBarRow: {height: 52, flexDirection: 'row', alignItems: 'center', paddingHorizontal: 4},
     title: {flex: 1, marginLeft: 4},
-    rootTitle: {marginLeft: 12},
+    logo: {width: 40, alignItems: 'flex-end', paddingRight: 6},
     body: {flex: 1},
     column: {flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center'},
     footer: {padding: 12, gap: 8},

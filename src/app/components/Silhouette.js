@@ -34,3 +34,9 @@ export const Silhouette = memo(function Silhouette({configuration = 'biped', loc
         </Svg>
     );
 });
+
+const LOGO_STATES = {...Object.fromEntries(Object.keys(PLATE_PATHS.biped).map((code) => [code, 'intact'])), CT: 'damaged'};
+
+export function Logo({height}) {
+    return <Silhouette locationStates={LOGO_STATES} height={height} />;
+}

@@ -1,6 +1,7 @@
 import {DarkTheme, DefaultTheme, NavigationContainer, useIsFocused} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useCallback, useMemo, useState} from 'react';
+import {ScreenCoverProvider} from 'app/components';
 import {useFilePicker, useImportCommands, useStore} from 'app/providers';
 import {AboutScreen} from 'app/screens/about/AboutScreen';
 import {ArchiveScreen} from 'app/screens/archive/ArchiveScreen';
@@ -13,6 +14,14 @@ import {useReducedMotion, useTheme} from 'app/theme';
 import {isArchiveName} from 'core/import/importFiles';
 
 const Stack = createNativeStackNavigator();
+
+function ScreenCover({children}) {
+    return <ScreenCoverProvider value={!useIsFocused()}>{children}</ScreenCoverProvider>;
+}
+
+function renderScreenLayout({children}) {
+    return <ScreenCover>{children}</ScreenCover>;
+}
 
 /** Returns the handlers that lead from files to the Archive or the Import screen. */
 function useImportNavigation(navigation) {
@@ -40,7 +49,6 @@ function useImportNavigation(navigation) {
 function UnitListRoute({navigation}) {
     const {pickAndImport} = useImportNavigation(navigation);
     const {openSavedArchive} = useImportCommands();
-    const isFocused = useIsFocused();
     const showSheet = useCallback(() => navigation.navigate('UnitSheet'), [navigation]);
 
     function showArchive() {
@@ -49,13 +57,7 @@ function UnitListRoute({navigation}) {
     }
 
     return (
-        <UnitListScreen
-            isCovered={!isFocused}
-            onShowSheet={showSheet}
-            onImport={pickAndImport}
-            onShowArchive={showArchive}
-            onShowSettings={() => navigation.navigate('Settings')}
-        />
+        <UnitListScreen onShowSheet={showSheet} onImport={pickAndImport} onShowArchive={showArchive} onShowSettings={() => navigation.navigate('Settings')} />
     );
 }
 
@@ -98,7 +100,7 @@ export function AppNavigator() {
 
     return (
         <NavigationContainer initialState={initialState} theme={navigationTheme}>
-            <Stack.Navigator screenOptions={{headerShown: false, animation: isMotionReduced ? 'none' : 'default'}}>
+            <Stack.Navigator screenLayout={renderScreenLayout} screenOptions={{headerShown: false, animation: isMotionReduced ? 'none' : 'default'}}>
                 <Stack.Screen name="UnitList" component={UnitListRoute} />
                 {/* iOS would otherwise take a slightly sliding tap anywhere on the sheet for its swipe back. */}
                 <Stack.Screen name="UnitSheet" component={UnitSheetRoute} options={{fullScreenGestureEnabled: false}} />

@@ -1,12 +1,9 @@
 import {StyleSheet, View} from 'react-native';
-import {Card, Icon, ListCard, Row, Screen, ScrollContent, Section, Silhouette, Text} from 'app/components';
+import {Card, Icon, ListCard, Logo, Row, Screen, ScrollContent, Section, Text} from 'app/components';
 import {NoticeDialog} from 'app/dialogs';
 import {useDialog} from 'app/providers';
-import {LOCATION_CODES} from 'core/rules/locations';
 import {version} from '../../../../package.json';
 import licenses from './licenses.json';
-
-const LOGO_STATES = {...Object.fromEntries(LOCATION_CODES.map((code) => [code, 'intact'])), CT: 'damaged'};
 
 export function AboutScreen({onBack}) {
     const {showDialog} = useDialog();
@@ -14,7 +11,7 @@ export function AboutScreen({onBack}) {
         <Screen title="About" onBack={onBack}>
             <ScrollContent>
                 <View style={styles.identity}>
-                    <Silhouette locationStates={LOGO_STATES} height={80} />
+                    <Logo height={80} />
                     <Text variant="title">Ironsheet</Text>
                     <Text color="secondary">{`Version ${version}`}</Text>
                 </View>

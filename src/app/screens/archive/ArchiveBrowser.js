@@ -1,7 +1,6 @@
-import {FlashList} from '@shopify/flash-list';
-import {memo, useCallback, useDeferredValue, useMemo, useState} from 'react';
+import {memo, useCallback, useDeferredValue, useEffect, useMemo, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Button, Divider, Message, Row, SearchField, SectionLabel, Stepper} from 'app/components';
+import {Button, Divider, List, Message, Row, SearchField, SectionLabel, Stepper} from 'app/components';
 import {getChosenFiles} from 'core/import/archive';
 import {formatCount} from 'core/rules/names';
 import {clampValue, sumValues} from 'core/rules/terms';
@@ -31,6 +30,12 @@ export function ArchiveBrowser({archive, onImport}) {
     const matches = useMemo(() => searchItems(archive.entries, deferredQuery), [archive, deferredQuery]);
     const entries = isReviewing ? archive.entries.filter(({id}) => copyCounts[id] > 0) : matches;
     const chosenCount = sumValues(Object.values(copyCounts), (count) => count);
+
+    // New results start at the top.
+    const listRef = useRef(null);
+    useEffect(() => {
+        listRef.current?.scrollToTop();
+    }, [deferredQuery, isReviewing]);
 
     const stepCount = useCallback((id, difference) => {
         setCopyCounts((counts) => ({...counts, [id]: clampValue((counts[id] ?? 0) + difference, 0, MAX_COPY_COUNT)}));
@@ -68,16 +73,13 @@ export function ArchiveBrowser({archive, onImport}) {
             {entries.length === 0 ? (
                 <Message icon="search" title={isReviewing ? 'Nothing chosen' : 'No match'} text="Search for a chassis or a model, then tap + to add it." />
             ) : (
-                <FlashList
-                    // New results start at the top.
-                    key={`${isReviewing} ${deferredQuery}`}
+                <List
+                    ref={listRef}
                     data={entries}
                     extraData={copyCounts}
                     keyExtractor={({id}) => String(id)}
                     renderItem={({item}) => <EntryRow entry={item} copyCount={copyCounts[item.id] ?? 0} onStep={stepCount} />}
                     ItemSeparatorComponent={Divider}
-                    keyboardShouldPersistTaps="handled"
-                    keyboardDismissMode="on-drag"
                 />
             )}
             <Button

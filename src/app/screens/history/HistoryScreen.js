@@ -1,8 +1,7 @@
-import {FlashList} from '@shopify/flash-list';
 import dayjs from 'dayjs';
 import {useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Button, Divider, Message, Row, Screen, SectionLabel, Text} from 'app/components';
+import {Button, Divider, List, Message, Row, Screen, SectionLabel, Text} from 'app/components';
 import {useCommands, useStore, useStoreValue} from 'app/providers';
 
 const PAGE_SIZE = 100;
@@ -43,12 +42,11 @@ export function HistoryScreen({onBack}) {
             {lastActionId === 0 ? (
                 <Message icon="history" title="Nothing yet" text="Everything that you mark on this unit appears here, turn by turn." />
             ) : (
-                <FlashList
+                <List
                     data={actions}
                     keyExtractor={({id}) => String(id)}
                     renderItem={({item, index}) => <ActionRow action={item} isFirstOfTurn={item.turn !== actions[index - 1]?.turn} />}
                     onEndReached={loadNextPage}
-                    maintainVisibleContentPosition={{disabled: true}}
                 />
             )}
         </Screen>

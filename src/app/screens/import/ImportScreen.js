@@ -1,7 +1,6 @@
-import {FlashList} from '@shopify/flash-list';
 import {useEffect} from 'react';
 import {AccessibilityInfo, View} from 'react-native';
-import {Button, Card, Message, Row, Screen, Text} from 'app/components';
+import {Button, Card, List, Message, Row, Screen, Text} from 'app/components';
 import {useImportCommands, useImportState} from 'app/providers';
 import {joinDetails} from 'app/text/format';
 import {describeFailure, describeWarning} from 'app/text/importReasons';
@@ -65,7 +64,7 @@ function Summary({job: {fileCount, results}}) {
             {details !== '' && <Text color="secondary">{details}</Text>}
         </View>
     );
-    return <FlashList data={[...failures, ...successes]} ListHeaderComponent={header} renderItem={({item}) => <ResultRow result={item} />} />;
+    return <List data={[...failures, ...successes]} ListHeaderComponent={header} renderItem={({item}) => <ResultRow result={item} />} />;
 }
 
 export function ImportScreen({onDone}) {

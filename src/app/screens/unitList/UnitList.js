@@ -1,7 +1,6 @@
-import {FlashList} from '@shopify/flash-list';
 import {useCallback, useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Button, Message, SearchField, SectionLabel} from 'app/components';
+import {Button, List, Message, SearchField, SectionLabel} from 'app/components';
 import {ConfirmDialog} from 'app/dialogs';
 import {useCommands, useDialog, useStore, useToast} from 'app/providers';
 import {joinDetails} from 'app/text/format';
@@ -77,14 +76,7 @@ export function UnitList({summaries, onShowSheet}) {
             {shownSummaries.length === 0 ? (
                 <Message icon="search" title="No match" text="Try another name, model or pilot." />
             ) : (
-                <FlashList
-                    data={shownSummaries}
-                    keyExtractor={({id}) => id}
-                    renderItem={renderCard}
-                    keyboardShouldPersistTaps="handled"
-                    keyboardDismissMode="on-drag"
-                    maintainVisibleContentPosition={{disabled: true}}
-                />
+                <List data={shownSummaries} keyExtractor={({id}) => id} renderItem={renderCard} />
             )}
         </>
     );

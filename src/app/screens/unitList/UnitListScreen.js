@@ -1,11 +1,11 @@
 import {StyleSheet, View} from 'react-native';
-import {Button, IconButton, Message, Screen, Silhouette} from 'app/components';
+import {Button, IconButton, Message, Screen, Silhouette, useIsScreenCovered} from 'app/components';
 import {useStoreValue} from 'app/providers';
 import {UnitList} from './UnitList';
 
-/** While `isCovered`, the list does not follow the store, so that a tap on a sheet renders nothing here. */
-export function UnitListScreen({isCovered, onShowSheet, onImport, onShowArchive, onShowSettings}) {
-    const summaries = useStoreValue((state) => state.summaries, {isPaused: isCovered});
+export function UnitListScreen({onShowSheet, onImport, onShowArchive, onShowSettings}) {
+    // A tap on a sheet above this screen must render nothing here.
+    const summaries = useStoreValue((state) => state.summaries, {isPaused: useIsScreenCovered()});
     const hasArchive = useStoreValue(({settings}) => settings.archiveId !== '');
     const isEmpty = summaries.length === 0;
 

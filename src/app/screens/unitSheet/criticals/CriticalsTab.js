@@ -1,7 +1,6 @@
-import {FlashList} from '@shopify/flash-list';
 import {memo, useCallback, useEffect, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Card, Option, Text} from 'app/components';
+import {Card, List, Option, Text} from 'app/components';
 import {useSheetValue} from 'app/providers';
 import {useLayout, useTheme} from 'app/theme';
 import {LOCATION_CODES} from 'core/rules/locations';
@@ -60,7 +59,6 @@ export const CriticalsTab = memo(function CriticalsTab({focus, onFocus}) {
         0,
         chips.findIndex(({code}) => code === focus.code),
     );
-    const [initialIndex] = useState(focusIndex);
     const [visibleIndex, setVisibleIndex] = useState(focusIndex);
     const shownFocusRef = useRef(focus);
 
@@ -92,21 +90,19 @@ export const CriticalsTab = memo(function CriticalsTab({focus, onFocus}) {
                 ))}
             </View>
             {hasFixedSystems && <SystemHits />}
-            <View onLayout={onLayout} style={styles.list}>
-                <FlashList
-                    ref={listRef}
-                    data={chips}
-                    keyExtractor={({code}) => code}
-                    renderItem={renderSection}
-                    initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
-                    drawDistance={0}
-                    maintainVisibleContentPosition={{disabled: true}}
-                    viewabilityConfig={VIEWABILITY_CONFIG}
-                    onViewableItemsChanged={followScroll}
-                    ListHeaderComponent={hasFixedSystems ? null : SystemHits}
-                    ListFooterComponent={<View style={{height: Math.max(0, size.height - LAST_SECTION_HEIGHT)}} />}
-                />
-            </View>
+            <List
+                onLayout={onLayout}
+                ref={listRef}
+                data={chips}
+                keyExtractor={({code}) => code}
+                renderItem={renderSection}
+                initialScrollIndex={focusIndex}
+                drawDistance={0}
+                viewabilityConfig={VIEWABILITY_CONFIG}
+                onViewableItemsChanged={followScroll}
+                ListHeaderComponent={hasFixedSystems ? null : SystemHits}
+                ListFooterComponent={<View style={{height: Math.max(0, size.height - LAST_SECTION_HEIGHT)}} />}
+            />
         </>
     );
 });
@@ -115,5 +111,4 @@ const styles = StyleSheet.create({
     chips: {flexDirection: 'row', gap: 2, paddingHorizontal: 6, paddingTop: 8, paddingBottom: 2},
     systems: {flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: 12, marginTop: 6, paddingHorizontal: 12, paddingVertical: 5, columnGap: 12},
     system: {flexGrow: 1},
-    list: {flex: 1},
 });
