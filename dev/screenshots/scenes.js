@@ -37,7 +37,7 @@ async function showImport({pickFiles, tapAll, findById, findByLabel, swipeLeft, 
     await tapAll(findByLabel('Nickname'));
     await findById('name-field').fill(LONG_NAME);
     await capture('list-nickname');
-    await tapAll(findByLabel('Save'));
+    await findById('name-field').press('Enter');
     await swipeLeft(findById('unit-card', 0), 110, () => capture('list-swipe'));
     await capture('list-delete');
     await tapAll(findByLabel('Cancel'), 'unit-card');

@@ -3,10 +3,12 @@ import {StyleSheet, View} from 'react-native';
 import {Badge, Card, IconButton, Silhouette, Text, Touchable} from 'app/components';
 import {joinDetails} from 'app/text/format';
 import {describeDamage} from 'app/text/summaries';
+import {useTheme} from 'app/theme';
 import {SwipeToDelete} from './SwipeToDelete';
 
 export const UnitCard = memo(function UnitCard({summary, onOpen, onShowMenu, onDelete}) {
     const {name, nickname, designName, pilotName, tons, movement, heat, status} = summary;
+    const {isLargeText} = useTheme();
     const statusText = status.isDestroyed ? 'Destroyed' : 'Operational';
     const details = joinDetails(`${tons} tons`, ...(status.isDestroyed ? [status.cause] : [movement, heat > 0 && `heat ${heat}`]));
     return (
@@ -21,7 +23,7 @@ export const UnitCard = memo(function UnitCard({summary, onOpen, onShowMenu, onD
                         style={styles.body}>
                         <Silhouette configuration={summary.configuration} locationStates={summary.locationStates} height={60} />
                         <View style={styles.text}>
-                            <Text variant="heading" numberOfLines={2}>
+                            <Text variant="heading" numberOfLines={isLargeText ? 4 : 2}>
                                 {name}
                             </Text>
                             {nickname !== '' && (

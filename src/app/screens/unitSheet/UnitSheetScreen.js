@@ -69,7 +69,7 @@ function UnitSheet({onBack, onShowHistory}) {
         <View style={styles.screen}>
             <SheetHeader onBack={onBack} onShowHistory={onShowHistory} onShowCriticals={showCriticals} />
             <View style={styles.columns}>
-                {isWide && <View style={[styles.column, styles.armorColumn, {paddingLeft: insets.left, paddingBottom: insets.bottom}]}>{armorTab}</View>}
+                {isWide && <View style={[styles.armorColumn, {paddingLeft: insets.left, paddingBottom: insets.bottom}]}>{armorTab}</View>}
                 <View style={styles.column}>
                     <View style={[styles.column, {paddingRight: insets.right}, !isWide && {paddingLeft: insets.left}]}>{tabContents[tab]}</View>
                     <TabBar tabs={tabs} selectedTab={tab} onSelect={selectTab} />
@@ -88,5 +88,5 @@ const useStyles = createStyleHook(({colors}) => ({
     screen: {flex: 1, backgroundColor: colors.background},
     columns: {flex: 1, flexDirection: 'row'},
     column: {flex: 1},
-    armorColumn: {borderRightWidth: 1, borderColor: colors.border},
+    armorColumn: {width: '50%', borderRightWidth: 1, borderColor: colors.border},
 }));

@@ -10,7 +10,7 @@ import {useFace} from './useFace';
 
 const ROW_PADDING = 12;
 const BOX_GAP = 4;
-const BOX_HEIGHT = 44;
+const BOX_HEIGHT = 46;
 const CORNERS = [10, 3, 10, 3];
 
 function FaceRow({code, width, handlers}) {

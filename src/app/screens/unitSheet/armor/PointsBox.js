@@ -41,7 +41,7 @@ const PlateShape = memo(function PlateShape({width, height, corners, state}) {
 export const PointsBox = memo(function PointsBox({box, width, height, corners, topLabel, bottomLabel, labelScale, numberScale}) {
     const color = useTheme().fills[box.state].text;
     // On Android, a smaller line height in nested text would apply to the whole line and clip the large digits.
-    const {lineHeight} = getFontStyle('title', numberScale);
+    const lineHeight = getFontStyle('title', numberScale).fontSize * 1.1;
     const renderLabel = (label) =>
         label && (
             <Text variant="tag" color={color} scale={labelScale} numberOfLines={1}>
@@ -52,7 +52,7 @@ export const PointsBox = memo(function PointsBox({box, width, height, corners, t
         <View testID={`${box.layer}-${box.state}`} style={[styles.box, {width, height}]}>
             <PlateShape width={width} height={height} corners={corners} state={box.state} />
             {renderLabel(topLabel)}
-            <Text variant="title" color={color} scale={numberScale} numberOfLines={1}>
+            <Text variant="title" color={color} scale={numberScale} numberOfLines={1} style={{lineHeight, maxHeight: lineHeight}}>
                 {box.left}
                 <Text variant="title" color={color} scale={Math.max(0.5 * labelScale, 0.6 * numberScale)} style={{lineHeight}}>{`/${box.max}`}</Text>
             </Text>

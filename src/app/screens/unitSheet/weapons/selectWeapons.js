@@ -60,7 +60,7 @@ export function selectWeapon(sheet, weapon, rules) {
         details: joinDetails(
             describeLocations(sheet, weapon),
             weapon.isRearMounted && 'rear',
-            profile?.minRange > 0 && `min ${profile.minRange}`,
+            profile?.minRange > 0 && `min\u00A0${profile.minRange}`,
             describeAmmo(sheet, weapon),
         ),
         figures: getFigures(profile, targetDistance),
