@@ -4,7 +4,7 @@ const {setTimeout: waitForTimeout} = require('node:timers/promises');
 
 const PHONE_VIEWPORT = {width: 390, height: 844};
 const LONG_PRESS_MS = 700;
-const REACTION_MS = 300;
+const INPUT_DELAY_MS = 300;
 const SWIPE_STEP_COUNT = 10;
 
 function getSamplePath(name) {
@@ -42,7 +42,7 @@ async function openPreviewPage(browser, url, {viewport = PHONE_VIEWPORT, insets 
     /** Like tapAll, but never scrolls: it throws when a target is off screen or covered. */
     async function tapInPlace(...targets) {
         for (const target of targets) {
-            await page.waitForTimeout(REACTION_MS);
+            await page.waitForTimeout(INPUT_DELAY_MS);
             const point = await getCenter(target);
             if (!(await toLocator(target).evaluate((element, {x, y}) => element.contains(document.elementFromPoint(x, y)), point))) {
                 throw new Error(`target ${target} is not reachable at ${JSON.stringify(point)}`);
@@ -53,7 +53,7 @@ async function openPreviewPage(browser, url, {viewport = PHONE_VIEWPORT, insets 
 
     /** The preview copies its database to IndexedDB just after a commit, so this waits a moment first. */
     async function reloadPage() {
-        await page.waitForTimeout(REACTION_MS);
+        await page.waitForTimeout(INPUT_DELAY_MS);
         await page.reload();
     }
 
@@ -71,7 +71,7 @@ async function openPreviewPage(browser, url, {viewport = PHONE_VIEWPORT, insets 
             await dispatchTouch('touchMove', {x: x - (distance * step) / SWIPE_STEP_COUNT, y});
         }
         // A finger that is still moving starts a fling, and Chromium spends the next tap on stopping it.
-        await waitForTimeout(REACTION_MS);
+        await waitForTimeout(INPUT_DELAY_MS);
         await beforeRelease?.();
         await dispatchTouch('touchEnd');
     }

@@ -7,7 +7,7 @@ const {SCENES} = require('./scenes');
 
 const PORT = 8084;
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../build/screenshots');
-const SETTLE_DELAY_MS = 250;
+const RENDER_DELAY_MS = 250;
 // `insets` are those of the status bar, the notch and the home bar.
 const VIEWPORTS = [
     {width: 360, height: 640},
@@ -26,7 +26,7 @@ function getVariants(filters) {
 async function captureScene(browser, url, {name, viewport, colorScheme}, showScene) {
     const {insets, ...size} = viewport;
     const preview = await openPreviewPage(browser, url, {viewport: size, insets, colorScheme, deviceScaleFactor: 2});
-    await showScene(preview, async (stateName, {delayMs = SETTLE_DELAY_MS} = {}) => {
+    await showScene(preview, async (stateName, {delayMs = RENDER_DELAY_MS} = {}) => {
         await preview.page.waitForTimeout(delayMs);
         await preview.page.screenshot({path: path.join(OUTPUT_DIRECTORY, name, `${stateName}.png`)});
     });

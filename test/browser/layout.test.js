@@ -3,7 +3,7 @@ const {setUpBrowser} = require('./setUpBrowser');
 const {openList, openSheet} = setUpBrowser();
 
 const MIN_TARGET_SIZE = 44;
-const SCROLL_SETTLE_MS = 500;
+const SCROLL_DELAY_MS = 500;
 // The status bar and the home bar of a 390 × 844 phone.
 const PHONE_INSETS = {top: 47, bottom: 34};
 const LONG_NAME = `"Quoted" 🤖 مقاتل ${'W'.repeat(500)} ${'word '.repeat(90)}`;
@@ -59,7 +59,7 @@ test('a nickname of 1,000 characters leaves the controls of the card and the hea
 test.each([844, 640])('at height %i, the Criticals tab reopens with the last location at the top', async (height) => {
     const {tapAll, findById, page} = await openSheet(['anvil'], {viewport: {width: 390, height}});
     const measureTop = async (code) => {
-        await page.waitForTimeout(SCROLL_SETTLE_MS);
+        await page.waitForTimeout(SCROLL_DELAY_MS);
         return Math.round((await findById(`location-menu-${code}`).boundingBox()).y);
     };
     await tapAll('tab-criticals', 'criticals-location-CT');
@@ -72,8 +72,8 @@ test.each([844, 640])('at height %i, the Criticals tab reopens with the last loc
 
 test('a list under another screen does not mount its rows', async () => {
     const {tapAll, page} = await openSheet(Array(40).fill('skiff'));
-    await page.waitForTimeout(SCROLL_SETTLE_MS);
+    await page.waitForTimeout(SCROLL_DELAY_MS);
     await tapAll('back-button');
-    await page.waitForTimeout(SCROLL_SETTLE_MS);
+    await page.waitForTimeout(SCROLL_DELAY_MS);
     expect(await page.getByTestId('unit-card').count()).toBeLessThan(20);
 });

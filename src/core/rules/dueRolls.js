@@ -1,6 +1,6 @@
 /** Turns a sheet's stored reminders into the rolls to show, with targets from its current state. */
 import {isLocationLost} from './condition';
-import {hasLiveExplosive} from './explosives';
+import {hasUnmarkedExplosive} from './explosives';
 import {getHeatEffects} from './heatScale';
 import {formatCount} from './names';
 import {getPhaseDamage, PHASE_DAMAGE_THRESHOLD} from './phaseDamage';
@@ -49,7 +49,7 @@ function describeConsciousnessRoll(title, roll) {
 /** For each kind, returns `{title, target}`, or null when the roll no longer matters. `target` is null when no dice are needed. */
 const ROLL_DESCRIBERS = {
     critical: (roll, sheet) =>
-        isLocationLost(sheet, roll.locationCode) && !hasLiveExplosive(sheet, roll.locationCode)
+        isLocationLost(sheet, roll.locationCode) && !hasUnmarkedExplosive(sheet, roll.locationCode)
             ? null
             : {title: 'Critical', target: sumTerms(createTerm('Critical hit table', CRITICAL_TARGET), [createTerm('Protection', -roll.value)])},
     piloting: describePilotingRoll,

@@ -8,7 +8,7 @@ export function isExplosive(sheet, component) {
 }
 
 /** Returns whether an unmarked explosive component has a slot in the location `code`. */
-export function hasLiveExplosive(sheet, code) {
+export function hasUnmarkedExplosive(sheet, code) {
     return getComponents(sheet).some(
         (component) => !component.destroyed && isExplosive(sheet, component) && getComponentLocations(sheet, component).includes(code),
     );

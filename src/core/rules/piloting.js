@@ -7,7 +7,7 @@ import {createTerm, sumTerms} from './terms';
 /** Indexed by pilot hits minus 1. */
 export const CONSCIOUSNESS_TARGETS = [3, 5, 7, 10, 11];
 const STABILITY_TERMS = {biped: createTerm('Two legs', 0), quad: createTerm('Four legs', -2), tripod: createTerm('Three legs', -1)};
-const BLIND_COCKPIT_MODIFIER = 4;
+const TORSO_COCKPIT_SENSOR_MODIFIER = 4;
 
 /** Returns the destroyed leg actuators that add a piloting modifier. Each also forces a roll when it is hit. */
 export function getUnbalancingActuators(sheet, rules, doesHipMask = false) {
@@ -40,7 +40,7 @@ export function getPilotingTarget(sheet, rules, eventTerms = []) {
         createTerm('Gyro', rules.gyroModifiers[getGyroClass(unit)][gyro.hitCount]),
         createTerm('Small cockpit', unit.cockpitType === 'small' ? 1 : 0),
         createTerm('Torso cockpit', isTorsoMounted ? 1 : 0),
-        createTerm('Sensors', isTorsoMounted && sensors.hitCount >= 2 ? BLIND_COCKPIT_MODIFIER : 0),
+        createTerm('Sensors', isTorsoMounted && sensors.hitCount >= 2 ? TORSO_COCKPIT_SENSOR_MODIFIER : 0),
         createTerm('Hardened armor', Object.values(sheet.locations).some((location) => location.armorType === 'hardened') ? 1 : 0),
         createTerm('Modular armor', hasModularArmor(sheet) ? 1 : 0),
         createTerm('Industrial myomer', unit.myomerType === 'industrialTripleStrength' ? 1 : 0),

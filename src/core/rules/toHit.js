@@ -58,8 +58,8 @@ function getProneModifier(sheet) {
     if (!sheet.unit.isProne) {
         return 0;
     }
-    const hasSoundLegs = getLostLegCodes(sheet).length === 0 && !getDestroyedLegActuators(sheet).some(isHip);
-    return hasSoundLegs ? {biped: 2, tripod: 1, quad: 0}[sheet.unit.configuration] : 2;
+    const hasIntactLegs = getLostLegCodes(sheet).length === 0 && !getDestroyedLegActuators(sheet).some(isHip);
+    return hasIntactLegs ? {biped: 2, tripod: 1, quad: 0}[sheet.unit.configuration] : 2;
 }
 
 function getFireControlTerms(sheet, weapon, profile, rules) {
@@ -73,20 +73,20 @@ function getFireControlTerms(sheet, weapon, profile, rules) {
     ];
 }
 
-/** Returns the to-hit number of `weapon` against the unit's target as a Calculation, or `{obstacle}` with the reason why there is none. */
+/** Returns the to-hit number of `weapon` against the unit's target as a Calculation, or `{unavailableReason}` with the reason why there is none. */
 export function getToHit(sheet, weapon, rules) {
     const {unit, pilot} = sheet;
     const profile = getWeaponProfile(sheet, weapon, rules);
     if (!profile?.ranges || profile.toHitModifier === null) {
-        return {obstacle: 'No to-hit number is known for this weapon'};
+        return {unavailableReason: 'No to-hit number is known for this weapon'};
     }
     const {sensors} = getSystems(sheet, rules);
     if (sensors.hitCount === sensors.hitLimit) {
-        return {obstacle: 'Sensors destroyed'};
+        return {unavailableReason: 'Sensors destroyed'};
     }
     const rangeIndex = getRangeIndex(profile, unit.targetDistance);
     if (rangeIndex === -1) {
-        return {obstacle: 'Out of range'};
+        return {unavailableReason: 'Out of range'};
     }
     const movementMode = MOVEMENT_MODES[unit.movementMode];
     return sumTerms(createTerm('Gunnery', pilot.gunnery), [

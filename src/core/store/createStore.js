@@ -2,9 +2,9 @@ import isEqual from 'fast-deep-equal';
 import {resetSheet} from 'core/sheet';
 import {applyChanges, diffSheets, invertChanges} from 'core/sheet/changes';
 import {updateUnit} from 'core/sheet/rows';
-import {enrollSheets, moveSummary} from './force';
 import {DEFAULT_SETTINGS, getRules} from './settings';
 import {summarizeSheet} from './summaries';
+import {assignListIdentities, moveSummary} from './unitOrder';
 
 const NO_OPEN_UNIT = {sheet: null, lastAction: null};
 
@@ -121,7 +121,7 @@ export function createStore({repository, createId, getTimestamp}) {
 
     /** Adds `{sheet, sourceText}` records in one transaction, under new ids, and returns their summaries. */
     function addUnits(records) {
-        const sheets = enrollSheets(
+        const sheets = assignListIdentities(
             records.map(({sheet}) => sheet),
             state.summaries,
             createId,

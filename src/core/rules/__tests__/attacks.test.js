@@ -9,7 +9,7 @@ const brawler = createSampleSheet('brawler');
 
 function getToHitValue(sheet, weaponName, targetDistance, rules = STANDARD) {
     const toHit = getToHit(applySteps(sheet, [[updateTarget, {targetDistance}]]), findComponent(sheet, weaponName), rules);
-    return toHit.obstacle ?? toHit.value;
+    return toHit.unavailableReason ?? toHit.value;
 }
 
 function loadAmmo(sheet, weaponName, binId) {

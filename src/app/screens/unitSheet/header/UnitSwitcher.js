@@ -23,7 +23,7 @@ function getChipWidth(listWidth, chipCount) {
 }
 
 /** Shortens the leading words of a name that would be cut off, so that "Long Range Walker" reads "L.R. Walker". */
-function fitName(name, chipWidth) {
+function abbreviateName(name, chipWidth) {
     const words = name.split(/\s+/);
     const isFitting = name.length * CHARACTER_WIDTH <= chipWidth - NAME_INSET;
     return isFitting || words.length > 3
@@ -58,7 +58,7 @@ const UnitChip = memo(function UnitChip({summary, index, width, isSelected, hasE
                 </View>
                 <View style={styles.names}>
                     <Text variant="number" color={isSelected ? 'onAccent' : textColor} scale={0.77} numberOfLines={1}>
-                        {nickname || fitName(chassis, width)}
+                        {nickname || abbreviateName(chassis, width)}
                     </Text>
                     <View style={styles.detailRow}>
                         <Text variant="tag" color={detailColor} scale={0.92} numberOfLines={1} style={styles.model}>

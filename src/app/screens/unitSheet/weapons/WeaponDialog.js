@@ -31,7 +31,7 @@ export function WeaponDialog({weaponId}) {
     );
     return (
         <Dialog title={name} subtitle={details}>
-            <Text>{[describeFigures(figures), note, toHit?.obstacle].filter(Boolean).join('\n')}</Text>
+            <Text>{[describeFigures(figures), note, toHit?.unavailableReason].filter(Boolean).join('\n')}</Text>
             {toHit?.terms && <Arithmetic title="To hit" calculation={toHit} suffix="+" />}
             {maxShotCount > 1 && (
                 <Section title="Shots">

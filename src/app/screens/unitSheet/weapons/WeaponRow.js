@@ -63,8 +63,8 @@ function DetailsButton({weapon: {id, name, toHit, unavailableReason}}) {
     const styles = useStyles();
     const {showDialog} = useDialog();
     const hasToHit = toHit !== null && unavailableReason === null;
-    const isRollable = hasToHit && !toHit.obstacle && toHit.value <= MAX_ROLL;
-    const label = hasToHit ? `${name}, ${toHit.obstacle ?? `hits on ${toHit.value}`}, details` : `${name}, details`;
+    const isRollable = hasToHit && !toHit.unavailableReason && toHit.value <= MAX_ROLL;
+    const label = hasToHit ? `${name}, ${toHit.unavailableReason ?? `hits on ${toHit.value}`}, details` : `${name}, details`;
     return (
         <Touchable
             testID="weapon-details"
@@ -73,7 +73,7 @@ function DetailsButton({weapon: {id, name, toHit, unavailableReason}}) {
             style={[columnStyles.details, styles.control]}>
             {hasToHit ? (
                 <Text variant="heading" color={isRollable ? 'accent' : 'secondary'} scale={1}>
-                    {toHit.obstacle ? '–' : `${toHit.value}+`}
+                    {toHit.unavailableReason ? '–' : `${toHit.value}+`}
                 </Text>
             ) : (
                 <Icon name="more" color="secondary" size={20} />

@@ -3,7 +3,7 @@ import {getDesignName} from 'core/rules/names';
 import {getNextNumber, updateUnit} from 'core/sheet/rows';
 
 /** Gives each sheet a new id, the next position after `summaries`, and the lowest copy number that its design has free. */
-export function enrollSheets(sheets, summaries, createId) {
+export function assignListIdentities(sheets, summaries, createId) {
     const designNames = new Set(sheets.map((sheet) => getDesignName(sheet.unit)));
     const getCopyKey = (designName, copyNumber) => `${copyNumber} ${designName}`;
     const copyKeys = new Set(
