@@ -77,3 +77,15 @@ test('a list under another screen does not mount its rows', async () => {
     await page.waitForTimeout(SCROLL_DELAY_MS);
     expect(await page.getByTestId('unit-card').count()).toBeLessThan(20);
 });
+
+test.each(['CT', 'LT', 'RT', 'LA', 'RA', 'LL', 'RL'])('no section overlaps another when the Criticals tab opens at %s', async (code) => {
+    const {tapAll, page} = await openSheet(['anvil']);
+    await tapAll('tab-criticals', `criticals-location-${code}`, 'tab-pilot', 'tab-criticals');
+    await page.waitForTimeout(SCROLL_DELAY_MS);
+    const sectionTops = await page.getByTestId(/^location-menu-/).evaluateAll((elements) => elements.map((element) => element.getBoundingClientRect().top));
+    const distances = sectionTops
+        .sort((first, second) => first - second)
+        .slice(1)
+        .map((top, index) => top - sectionTops[index]);
+    expect(Math.min(...distances)).toBeGreaterThan(7 * MIN_TARGET_SIZE);
+});

@@ -11,9 +11,7 @@ import {LocationSection} from './LocationSection';
 import {useCriticalHandlers} from './useCriticalHandlers';
 
 const MIN_HEIGHT_FOR_FIXED_SYSTEMS = 760;
-// The height of a leg's section. The footer makes up the rest, so that the last location can reach the top.
-const LAST_SECTION_HEIGHT = 318;
-const VIEWABILITY_CONFIG = {itemVisiblePercentThreshold: 30, minimumViewTime: 0};
+const VIEWABILITY_CONFIG = {viewAreaCoveragePercentThreshold: 25, minimumViewTime: 0};
 
 function selectChips({unit: {configuration}, locations}) {
     return LOCATION_CODES.filter((code) => code in locations).map((code) => ({
@@ -72,7 +70,11 @@ export const CriticalsTab = memo(function CriticalsTab({focus, onFocus}) {
 
     const focusLocation = useCallback((code) => onFocus({code}), [onFocus]);
     const followScroll = useCallback(({viewableItems}) => viewableItems.length > 0 && setVisibleIndex(Math.min(...viewableItems.map(({index}) => index))), []);
-    const renderSection = useCallback(({item}) => <LocationSection code={item.code} handlers={handlers} />, [handlers]);
+    // The last section fills the list, so that it can reach the top. scrollToIndex would not scroll into a footer.
+    const renderSection = useCallback(
+        ({item, index}) => <LocationSection code={item.code} minHeight={index === chips.length - 1 ? size.height : 0} handlers={handlers} />,
+        [chips, size, handlers],
+    );
 
     return (
         <>
@@ -96,12 +98,11 @@ export const CriticalsTab = memo(function CriticalsTab({focus, onFocus}) {
                 data={chips}
                 keyExtractor={({code}) => code}
                 renderItem={renderSection}
-                initialScrollIndex={focusIndex}
+                initialIndex={focusIndex}
                 drawDistance={0}
                 viewabilityConfig={VIEWABILITY_CONFIG}
                 onViewableItemsChanged={followScroll}
                 ListHeaderComponent={hasFixedSystems ? null : SystemHits}
-                ListFooterComponent={<View style={{height: Math.max(0, size.height - LAST_SECTION_HEIGHT)}} />}
             />
         </>
     );

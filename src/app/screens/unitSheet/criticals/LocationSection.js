@@ -50,13 +50,13 @@ const Slot = memo(function Slot({slot: {id, index, state, name, note}, groupName
 }, isEqual);
 
 /** Twelve slots stand in two columns, so that a whole location is on screen at once. */
-export const LocationSection = memo(function LocationSection({code, handlers}) {
+export const LocationSection = memo(function LocationSection({code, minHeight, handlers}) {
     const styles = useStyles();
     const {name, badge, slots} = useSheetValue((sheet, rules) => selectSection(sheet, code, rules));
     const groups = [slots.slice(0, GROUP_SIZE), slots.slice(GROUP_SIZE)].filter((group) => group.length > 0);
     const hasTwoGroups = groups.length > 1;
     return (
-        <View style={styles.section}>
+        <View style={[styles.section, {minHeight}]}>
             <View style={styles.titleRow}>
                 <Text variant="heading" role="heading" isCompact numberOfLines={1} style={styles.title}>
                     {name}
